@@ -1,0 +1,33 @@
+import { createEmitter } from './emitter';
+
+export function createFakePush(store) {
+  const registeredChannels = new Set();
+
+  function createPushChannel() {
+    const emitters = { message: createEmitter(), reconnect: createEmitter() };
+    return {
+      register() {
+        registeredChannels.add(emitters);
+      },
+      unregister() {
+        registeredChannels.delete(emitters);
+      },
+      onMessage: emitters.message.subscribe,
+      onReconnect: emitters.reconnect.subscribe,
+    };
+  }
+
+  async function emitEvent(eventName, value) {
+    if (store.getState().isAirplaneMode) return;
+    await Promise.all([...registeredChannels].map(emitters => emitters[eventName].emit(value)));
+  }
+
+  return {
+    createPushChannel,
+    controls: {
+      emitPushMessage: message => emitEvent('message', message),
+      emitPushReconnect: () => emitEvent('reconnect'),
+      getIsPushRegistered: () => registeredChannels.size > 0,
+    },
+  };
+}
