@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../../styles/layout';
+import { useDirection } from '../../hooks/useDirection';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
+
+/** Unlike a system alert, this dialog follows the direction of the app's language. */
+export function ConfirmDialog({
+  isVisible,
+  title,
+  body,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isLoading = false,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const direction = useDirection();
+  const insets = useSafeAreaInsets();
+
+  function handleRequestClose() {
+    if (!isLoading) onCancel();
+  }
+
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={handleRequestClose}
+    >
+      <View
+        onAccessibilityEscape={handleRequestClose}
+        style={[
+          styles.scrim,
+          { direction, backgroundColor: colors.scrim },
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
+        ]}
+      >
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
+        >
+          <Card style={styles.dialog}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            <AppText tone="secondary">{body}</AppText>
+            {children}
+            <View style={styles.actions}>
+              <Button
+                variant={isDestructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                isLoading={isLoading}
+                onPress={onConfirm}
+              />
+              <Button
+                variant="text"
+                label={cancelLabel ?? t('common.cancel')}
+                isDisabled={isLoading}
+                onPress={onCancel}
+              />
+            </View>
+          </Card>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1 },
+  scrollContent: { flexGrow: 1, justifyContent: 'center', padding: spacing.base },
+  dialog: { padding: spacing.lg },
+  actions: { gap: spacing.xs, marginTop: spacing.sm },
+});

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MIN_CONTROL_SIZE, spacing } from '../../../styles/layout';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+// The header does not scroll, so its title must leave room for the content.
+const MAX_TITLE_FONT_SCALE = 1.5;
+
+/** Replaces the native header, which truncates its title. `children` follow the title. */
+export function Header({ title, onBack, onClose, children }) {
+  const { t } = useTranslation();
+  const hasButton = Boolean(onBack ?? onClose);
+
+  return (
+    <View style={[styles.header, hasButton ? styles.withButton : styles.withoutButton]}>
+      {onBack && (
+        <IconButton
+          icon="arrow-back"
+          isDirectional
+          accessibilityLabel={t('common.back')}
+          onPress={onBack}
+        />
+      )}
+      {onClose && (
+        <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
+      )}
+      {Boolean(title) && (
+        <AppText
+          role="heading"
+          variant={hasButton ? 'subheading' : 'title'}
+          maxFontScale={MAX_TITLE_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_CONTROL_SIZE + spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  withButton: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  withoutButton: { paddingHorizontal: spacing.base, paddingTop: spacing.base },
+  title: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../../styles/layout';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { IconCircle } from './IconCircle';
+
+const ICON_CIRCLE_SIZE = 80;
+
+/** An empty state or an outcome, centered in the free space, with `children` below the text. */
+export function MessageView({ icon, title, body, children }) {
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.container}>
+      <View style={[styles.iconRing, { backgroundColor: colors.accentSurface }]}>
+        <IconCircle name={icon} size={ICON_CIRCLE_SIZE} />
+      </View>
+      <View style={styles.texts}>
+        <AppText role="heading" variant="heading" isCentered>
+          {title}
+        </AppText>
+        {Boolean(body) && (
+          <AppText tone="secondary" isCentered>
+            {body}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
+  iconRing: { alignSelf: 'center', padding: spacing.base, borderRadius: radii.round },
+  texts: { gap: spacing.sm },
+});
