@@ -67,7 +67,6 @@ export async function up(knex) {
     CREATE TABLE sessions (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       participant_id uuid NOT NULL REFERENCES participants ON DELETE CASCADE,
-      device_id text NOT NULL,
       refresh_token_hash text NOT NULL UNIQUE,
       created_at timestamptz NOT NULL,
       expires_at timestamptz NOT NULL,

@@ -1,0 +1,1 @@
+export default { transform: {}, testTimeout: 60_000, maxWorkers: 2 };

@@ -1,0 +1,53 @@
+import helmet from '@fastify/helmet';
+import { API_VERSION_HEADER } from '@nosenote/domain';
+import Fastify from 'fastify';
+import { buildLoggerOptions } from './logging.js';
+import { handleError, handleUnknownRoute } from './middleware/errorHandler.js';
+import { registerRateLimit } from './middleware/rateLimit.js';
+import { compileValidator, removeNulCharacters } from './middleware/validation.js';
+import { registerRoutes } from './routes/index.js';
+import { registerOpenApi } from './routes/openApi.js';
+import { loadConsentStatements } from './services/consent.js';
+
+const API_VERSION = '1';
+const MAX_JSON_BODY_BYTES = 64 * 1024;
+
+/**
+ * Builds the Fastify application without listening. Handlers reach the dependencies as
+ * `request.server.context` and pass that object to services as their first argument.
+ */
+export async function buildApp({ config, db, clock, smsGateway, mailGateway, photoStorage }) {
+  const app = Fastify({
+    logger: buildLoggerOptions(config),
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    trustProxy: config.trustedProxies,
+    frameworkErrors: handleError,
+  });
+  app.decorate('context', {
+    config,
+    db,
+    clock,
+    smsGateway,
+    mailGateway,
+    photoStorage,
+    log: app.log,
+    consentStatements: await loadConsentStatements(config),
+  });
+
+  app.setValidatorCompiler(compileValidator);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+  app.addHook('onRequest', async (request, reply) => {
+    reply.headers({ [API_VERSION_HEADER]: API_VERSION, 'cache-control': 'no-store' });
+  });
+  app.addHook('preValidation', removeNulCharacters);
+
+  // HSTS already enforces HTTPS, and upgrade-insecure-requests breaks plain HTTP on a LAN.
+  await app.register(helmet, {
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  await registerRateLimit(app);
+  await registerOpenApi(app, API_VERSION);
+  app.register(registerRoutes);
+  return app;
+}

@@ -1,0 +1,3 @@
+export function findCountry(db, code) {
+  return db('recruitingCountries').where({ code }).first();
+}

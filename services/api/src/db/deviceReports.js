@@ -1,0 +1,3 @@
+export function upsertDeviceReport(db, deviceReport) {
+  return db('deviceReports').insert(deviceReport).onConflict('participantId').merge();
+}

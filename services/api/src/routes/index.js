@@ -1,0 +1,27 @@
+import { authenticateParticipant } from '../middleware/participantAuth.js';
+import { createAccountRateLimit } from '../middleware/rateLimit.js';
+import { registerAuthRoutes } from './auth.routes.js';
+import { registerHealthRoutes } from './health.routes.js';
+import { registerParticipantRoutes } from './participant.routes.js';
+
+/** Every route registered here requires a participant's access token. */
+async function registerSignedInRoutes(app) {
+  app.decorateRequest('participant', null);
+  app.decorateRequest('session', null);
+  app.addHook('onRequest', authenticateParticipant);
+  app.addHook(
+    'onRequest',
+    createAccountRateLimit(app, request => request.participant.id)
+  );
+  app.addHook('onRoute', route => {
+    route.schema = { ...route.schema, security: [{ accessToken: [] }] };
+  });
+
+  app.register(registerParticipantRoutes);
+}
+
+export async function registerRoutes(app) {
+  app.register(registerHealthRoutes);
+  app.register(registerAuthRoutes);
+  app.register(registerSignedInRoutes);
+}

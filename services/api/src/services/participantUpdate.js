@@ -1,0 +1,69 @@
+import { isValidWakingWindow, parseEmailAddress } from '@nosenote/domain';
+import { lockParticipant, updateParticipant } from '../db/participants.js';
+import { HttpError, NotFoundError, ValidationError } from '../httpError.js';
+import { buildConsentStatement } from './consent.js';
+import { requireConsent, requireEligibility } from './setupGuards.js';
+
+function getCanonicalTimeZone(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  } catch (error) {
+    if (error.name !== 'RangeError') throw error;
+    throw new HttpError(400, 'invalid_time_zone', `timeZone ${timeZone} is not an IANA name`);
+  }
+}
+
+function getPayoutEmailChanges({ payoutEmail }) {
+  if (payoutEmail === undefined) return {};
+  if (!payoutEmail?.trim()) return { payoutEmail: null };
+  const emailAddress = parseEmailAddress(payoutEmail);
+  if (!emailAddress) throw new ValidationError('body/payoutEmail must be one email address');
+  return { payoutEmail: emailAddress };
+}
+
+function getConsentChanges(context, participant, { consentVersion }) {
+  if (consentVersion === undefined || participant.consentedAt) return {};
+  requireEligibility(participant);
+  const { version, language } = buildConsentStatement(context, participant, participant.language);
+  if (consentVersion !== version) {
+    const message = `consentVersion ${consentVersion} is not the current version ${version}`;
+    throw new HttpError(409, 'consent_outdated', message);
+  }
+  return { consentVersion, consentLanguage: language, consentedAt: context.clock.getNow() };
+}
+
+function getScheduleChanges(participant, fields, now) {
+  const hasWakingHours = fields.wakeStart !== undefined || fields.wakeEnd !== undefined;
+  if (!hasWakingHours && fields.timeZone === undefined) return {};
+  requireEligibility(participant);
+  requireConsent(participant);
+
+  const { wakeStart, wakeEnd, timeZone } = { ...participant, ...fields };
+  const changes = { wakeStart, wakeEnd, timeZone: getCanonicalTimeZone(timeZone) };
+  if (!hasWakingHours) return changes;
+  if (!wakeStart || !wakeEnd || !isValidWakingWindow({ wakeStart, wakeEnd })) {
+    const message = `wakeStart ${wakeStart} to wakeEnd ${wakeEnd} is not a window of 8 to 18 hours`;
+    throw new HttpError(400, 'invalid_waking_window', message);
+  }
+  if (participant.status !== 'onboarding') return changes;
+  return { ...changes, status: 'active', studyStartedAt: now };
+}
+
+/** Applies the fields of `PUT /participant` in setup order, so one call may hold several steps. */
+export function applyParticipantUpdate(context, participantId, fields) {
+  const now = context.clock.getNow();
+  return context.db.transaction(async trx => {
+    const previous = await lockParticipant(trx, participantId);
+    if (!previous) throw new NotFoundError('Participant', participantId);
+
+    const changes = {
+      language: fields.language ?? previous.language,
+      eligibilityConfirmed: fields.eligibilityConfirmed ?? previous.eligibilityConfirmed,
+      paymentChoice: fields.paymentChoice ?? previous.paymentChoice,
+      ...getPayoutEmailChanges(fields),
+    };
+    Object.assign(changes, getConsentChanges(context, { ...previous, ...changes }, fields));
+    Object.assign(changes, getScheduleChanges({ ...previous, ...changes }, fields, now));
+    return updateParticipant(trx, participantId, changes);
+  });
+}
