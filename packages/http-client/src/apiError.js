@@ -6,7 +6,8 @@ const FIRST_SERVER_ERROR_STATUS = 500;
 /**
  * The only error that a client call rejects with. If the API answered, `code` and `status` are its
  * own. Otherwise `status` is null and `code` is `network_unavailable`, `timeout`, `server_error`
- * (a proxy's 5xx), `unexpected_reply` (a captive portal, for one) or `session_changed`.
+ * (a proxy's 5xx), `unexpected_reply` (a captive portal, for one), `session_changed` or
+ * `storage_failed` (the refresh token could not be read).
  */
 export class ApiError extends Error {
   constructor({ code, message, status = null, retryAfterSeconds = null }) {
@@ -32,7 +33,9 @@ export function createReplyError(response) {
     });
   }
   const retryAfterSeconds = headers.has('retry-after') ? Number(headers.get('retry-after')) : null;
-  return new ApiError({ code: data.code, message: data.message, status, retryAfterSeconds });
+  const error = new ApiError({ code: data.code, message: data.message, status, retryAfterSeconds });
+  // Not enumerable, so that logging the error does not print the request's token or body.
+  return Object.defineProperty(error, 'requestConfig', { value: response.config });
 }
 
 /** Builds the error for an axios error that has no complete reply. */

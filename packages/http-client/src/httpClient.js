@@ -22,7 +22,8 @@ export function createHttpClient({ baseUrl, adapter, headers, timeoutMs = REQUES
       return response.data;
     },
     error => {
-      throw axios.isAxiosError(error) ? createTransportError(error) : error;
+      const isTransportError = axios.isAxiosError(error) && !axios.isCancel(error);
+      throw isTransportError ? createTransportError(error) : error;
     }
   );
   return httpClient;

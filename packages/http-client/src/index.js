@@ -1,1 +1,2 @@
 export { ApiError } from './apiError.js';
+export { createParticipantApi } from './participantApi.js';

@@ -6,3 +6,4 @@ export { default as contact } from './contact.json';
 export { default as payout } from './payout.json';
 export { default as settings } from './settings.json';
 export { default as summary } from './summary.json';
+export { default as notifications } from './notifications.json';

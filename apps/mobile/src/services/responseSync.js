@@ -1,0 +1,57 @@
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@nosenote/domain';
+import { MutationObserver } from '@tanstack/react-query';
+import { listPendingItems, listQueueItems } from '../store/responseQueue';
+import { ignoreOperationalError, isOperationalError } from './errors';
+import { createResponseUploader } from './responseUploader';
+import { createSerialTask } from './serialTask';
+
+const FIRST_RETRY_DELAY_MS = 2 * MS_PER_SECOND;
+const MAX_RETRY_DELAY_MS = 5 * MS_PER_MINUTE;
+
+/** Returns the capped exponential delay before retry number `retryIndex`, counted from 0. */
+export function getRetryDelayMs(retryIndex, error) {
+  const backoffMs = FIRST_RETRY_DELAY_MS * 2 ** retryIndex;
+  const retryAfterMs = (error.retryAfterSeconds ?? 0) * MS_PER_SECOND;
+  return Math.min(Math.max(backoffMs, retryAfterMs), MAX_RETRY_DELAY_MS);
+}
+
+export function createResponseSync({ device, stores, api, queryClient, onResponsesSynced }) {
+  const uploader = createResponseUploader({ device, stores, api });
+
+  function countSyncedItems() {
+    return listQueueItems(stores).filter(item => item.syncState === 'synced').length;
+  }
+
+  const flushTask = createSerialTask(async () => {
+    const initialSyncedCount = countSyncedItems();
+    try {
+      await uploader.sendPendingItems();
+    } finally {
+      if (countSyncedItems() > initialSyncedCount) onResponsesSynced();
+    }
+  });
+
+  // The queue's only retry loop. react-query pauses it while the app is offline or in the background.
+  const flushMutation = new MutationObserver(queryClient, {
+    mutationFn: flushTask.joinOrRun,
+    networkMode: 'offlineFirst',
+    gcTime: Infinity,
+    retry: (_retryIndex, error) => isOperationalError(error) && error.code !== 'session_changed',
+    retryDelay: getRetryDelayMs,
+  });
+
+  /**
+   * Attempts the pending items now, also during a backoff delay, and resolves after that attempt.
+   * What is still pending is left to the mutation.
+   */
+  async function flushResponseQueue() {
+    if (listPendingItems(stores).length === 0) return;
+    const attempt = flushTask.run();
+    if (!flushMutation.getCurrentResult().isPending) {
+      flushMutation.mutate().catch(ignoreOperationalError);
+    }
+    await attempt.catch(ignoreOperationalError);
+  }
+
+  return { flushResponseQueue, waitUntilIdle: flushTask.waitUntilIdle };
+}

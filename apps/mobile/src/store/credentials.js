@@ -1,0 +1,31 @@
+import { createStorageEntry } from './storageEntry';
+import { ignoreStorageError } from './storageError';
+
+/** Gives access to the two values in secure storage: the device id and the refresh token. */
+export function createCredentials({ secureStorage, createUuid }) {
+  const deviceIdEntry = createStorageEntry(secureStorage, 'deviceId');
+  const tokenEntry = createStorageEntry(secureStorage, 'refreshToken');
+
+  async function getDeviceId() {
+    const storedDeviceId = await deviceIdEntry.read();
+    if (storedDeviceId) return storedDeviceId;
+    const deviceId = createUuid();
+    await deviceIdEntry.write(deviceId);
+    return deviceId;
+  }
+
+  /** The token is stored with its owner, so a kill during sign-in cannot pair it with another id. */
+  async function getRefreshToken(participantId) {
+    const stored = await tokenEntry.read();
+    return stored?.participantId === participantId ? stored.refreshToken : null;
+  }
+
+  return {
+    getDeviceId,
+    getRefreshToken,
+    saveRefreshToken: (participantId, refreshToken) =>
+      tokenEntry.write({ participantId, refreshToken }),
+    // A failed deletion is repeated at the next launch.
+    deleteRefreshToken: () => tokenEntry.remove().catch(ignoreStorageError),
+  };
+}
