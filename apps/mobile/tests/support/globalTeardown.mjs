@@ -1,0 +1,3 @@
+export default async function stopApiProcesses() {
+  await Promise.all(globalThis.apiProcesses.map(apiProcess => apiProcess.stop()));
+}

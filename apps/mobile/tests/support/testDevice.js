@@ -1,0 +1,78 @@
+import { MS_PER_MINUTE } from '@nosenote/domain';
+import { Platform } from 'react-native';
+import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
+import { createServices } from '../../src/services/createServices';
+import { API_URL, getServerTimeMs, setServerTime } from './testApi';
+import { createTestTransport } from './testTransport';
+
+const createdServices = [];
+
+afterEach(async () => {
+  await Promise.all(createdServices.splice(0).map(services => services.stop()));
+});
+
+/**
+ * Creates a fake device that reaches this worker's API through `device.transport`. Its clock shows
+ * the server's time. `deviceState` overrides fields of DEFAULT_DEVICE_STATE.
+ */
+export async function createTestDevice(deviceState) {
+  const transport = createTestTransport();
+  const device = createFakeDevice({
+    apiUrl: API_URL,
+    sendRequest: transport.sendRequest,
+    platform: Platform.OS,
+    clockOffsetMs: (await getServerTimeMs()) - Date.now(),
+    ...deviceState,
+  });
+  return { ...device, transport };
+}
+
+/** Creates services that are stopped after the test. */
+export function createTestServices(device) {
+  const services = createServices(device);
+  createdServices.push(services);
+  return services;
+}
+
+/** Launches the services on `device` and waits for their first sync. */
+export async function startServices(device) {
+  const services = createTestServices(device);
+  await services.start();
+  await services.sync.waitUntilIdle();
+  return services;
+}
+
+/** Returns a copy of the device as it is now, which the killed `services` cannot write to. */
+export async function killServices(services) {
+  const deviceState = services.device.controls.getState();
+  await services.stop();
+  return createTestDevice(deviceState);
+}
+
+/** Moves the app to the background and back, and waits for the sync that this starts. */
+export async function resumeApp({ device, sync }) {
+  device.controls.setState({ isAppActive: false });
+  device.controls.setState({ isAppActive: true });
+  await sync.waitUntilIdle();
+}
+
+/** Switches airplane mode and waits for the sync that a reconnect starts. */
+export async function setAirplaneMode({ device, sync }, isAirplaneMode) {
+  device.controls.setState({ isAirplaneMode });
+  await sync.waitUntilIdle();
+}
+
+export async function setClocks(device, instant) {
+  await setServerTime(instant);
+  device.controls.setNow(instant);
+}
+
+/** Sets both clocks to `minutesAfter` the prompt's time, which delivers its notification. */
+export function moveToPrompt(device, prompt, { minutesAfter = 1 } = {}) {
+  return setClocks(device, Date.parse(prompt.scheduledAt) + minutesAfter * MS_PER_MINUTE);
+}
+
+/** Lists the scheduled notifications whose `data.type` is `type`, in time order. */
+export function listScheduledNotifications(device, type = 'prompt') {
+  return device.controls.getState().scheduledNotifications.filter(({ data }) => data.type === type);
+}

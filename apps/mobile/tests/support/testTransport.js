@@ -1,0 +1,74 @@
+import { API_VERSION_HEADER } from '@nosenote/domain';
+import { AxiosError } from 'axios';
+import { nodeHttpAdapter } from './testApi';
+
+// A route is a method and a path, such as 'POST /responses'. A fault is an axios adapter that is
+// used in place of the real one.
+
+/** Creates the link between a fake device and the real API, which records and can fail requests. */
+export function createTestTransport() {
+  const requests = [];
+  let activeFaults = [];
+
+  function sendRequest(config) {
+    const route = `${config.method.toUpperCase()} ${config.url}`;
+    requests.push(route);
+    const activeFault = activeFaults.find(entry => entry.route === route && entry.count > 0);
+    if (!activeFault) return nodeHttpAdapter(config);
+    activeFault.count -= 1;
+    return activeFault.fault(config);
+  }
+
+  return {
+    requests,
+    sendRequest,
+    countRequests: route => requests.filter(request => request === route).length,
+    /** Applies `fault` to the next `count` requests to `route`. */
+    injectFault(route, fault, { count = Infinity } = {}) {
+      activeFaults.push({ route, fault, count });
+    },
+    clearFaults() {
+      activeFaults = [];
+    },
+  };
+}
+
+/** The API handles the request, but its reply never arrives. */
+export async function dropReply(config) {
+  await nodeHttpAdapter(config);
+  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+}
+
+export async function failWithTimeout(config) {
+  throw new AxiosError('Timeout exceeded', AxiosError.ECONNABORTED, config);
+}
+
+/** Creates the fault of a proxy or a captive portal that answers in place of the API. */
+export function replyAsProxy(status) {
+  return async config => ({ config, status, headers: {}, data: '<html></html>' });
+}
+
+/** Creates a fault that answers with an API error, without reaching the API. */
+export function replyWithApiError(status, code) {
+  const headers = { [API_VERSION_HEADER]: '1' };
+  return async config => ({ config, status, headers, data: { code, message: code } });
+}
+
+/** Creates a fault that holds the API's reply, from `whenHeld` until `releaseReply()`. */
+export function createReplyGate() {
+  const gate = {};
+  let resolveHeld;
+  gate.whenHeld = new Promise(resolve => {
+    resolveHeld = resolve;
+  });
+  gate.holdReply = async config => {
+    const response = await nodeHttpAdapter(config);
+    await new Promise(resolve => {
+      gate.releaseReply = resolve;
+      config.signal?.addEventListener('abort', resolve);
+      resolveHeld();
+    });
+    return response;
+  };
+  return gate;
+}
