@@ -23,6 +23,8 @@ export const MAX_DESCRIPTION_LENGTH = 500;
 export const MAX_SUBJECT_LENGTH = 120;
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_PHOTO_EDGE_PIXELS = 1600;
+export const MAX_GIFT_CARD_CODE_LENGTH = 200;
+export const MIN_PASSWORD_LENGTH = 12;
 
 /** Every API reply has this header, which distinguishes it from a captive portal's or a proxy's. */
 export const API_VERSION_HEADER = 'nosenote-api-version';

@@ -1,6 +1,8 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { extractDigits, normalizeDigits } from './digits.js';
 
+export { isSupportedCountry } from 'libphonenumber-js/min';
+
 const INTERNATIONAL_PREFIX = '00';
 
 function listCandidates(text) {
