@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../../styles/layout';
 import { useDirection } from '../../hooks/useDirection';
@@ -25,6 +26,10 @@ export function ConfirmDialog({
   const { colors } = useTheme();
   const direction = useDirection();
   const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
 
   function handleRequestClose() {
     if (!isLoading) onCancel();
