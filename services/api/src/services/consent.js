@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DEFAULT_LANGUAGE } from '@nosenote/domain';
+import { ConfigError } from '../config.js';
 import { formatMoney, interpolateText } from '../locales/index.js';
 
 /** Reads each `<version>/<language>.json` into `{ [version]: { [language]: sections } }`. */
@@ -13,7 +14,7 @@ export async function loadConsentStatements({ consentDirectory, consentVersion }
     statements[version] = { ...statements[version], [language]: JSON.parse(json).sections };
   }
   if (!statements[consentVersion]?.[DEFAULT_LANGUAGE]) {
-    throw new Error(
+    throw new ConfigError(
       `CONSENT_VERSION ${consentVersion} has no ${DEFAULT_LANGUAGE}.json in ${consentDirectory}`
     );
   }
