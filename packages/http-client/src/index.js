@@ -1,2 +1,3 @@
 export { ApiError } from './apiError.js';
 export { createParticipantApi } from './participantApi.js';
+export { createTeamApi } from './teamApi.js';
