@@ -62,6 +62,7 @@ export function createFakeDevice({
     },
     createUuid: () => crypto.randomUUID(),
     getPreferredLanguages: () => getState().preferredLanguages,
+    getRegionCode: () => getState().regionCode,
     clock,
     keyValueStorage: createFakeStorage(store, 'keyValueStorage'),
     secureStorage: createFakeStorage(store, 'secureStorage'),

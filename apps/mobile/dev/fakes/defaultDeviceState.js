@@ -2,6 +2,7 @@
 export const DEFAULT_DEVICE_STATE = {
   platform: 'ios',
   preferredLanguages: ['en'],
+  regionCode: 'US',
   timeZone: 'UTC',
   /** The device clock minus the host clock. */
   clockOffsetMs: 0,
