@@ -7,9 +7,9 @@ export function createContactService({ stores, api, queryClient, notifications }
   }
 
   /** A push message, a launch and the background task all find a reply here, so it is raised once. */
-  async function announceNewReply({ id, unread, lastTeamMessageId }) {
+  async function announceNewReply({ id, lastTeamMessageId }) {
     const { announcedMessageIds } = stores.contact.getState();
-    if (!unread || announcedMessageIds.includes(lastTeamMessageId)) return;
+    if (announcedMessageIds.includes(lastTeamMessageId)) return;
     if (stores.runtime.getState().permissions.notifications === 'granted') {
       await notifications.announceReply(id);
     }
@@ -25,7 +25,7 @@ export function createContactService({ stores, api, queryClient, notifications }
     await stores.contact.updateState({ threads });
     // Read from the store, which is empty if the participant signed out during the write.
     for (const thread of stores.contact.getState().threads ?? []) {
-      await announceNewReply(thread);
+      await (thread.unread ? announceNewReply(thread) : notifications.dismissReply(thread.id));
     }
     return threads;
   });

@@ -1,5 +1,9 @@
 import { MS_PER_SECOND } from '@nosenote/domain';
-import { buildReplyNotification, buildTestNotification } from './notificationContent';
+import {
+  buildReplyNotification,
+  buildTestNotification,
+  getReplyNotificationId,
+} from './notificationContent';
 import { createNotificationScheduler } from './notificationScheduler';
 
 const TEST_NOTIFICATION_DELAY_MS = 5 * MS_PER_SECOND;
@@ -47,6 +51,7 @@ export function createNotificationService({ device, stores, clock, i18n }) {
     requestPermission,
     sendTestNotification,
     announceReply,
+    dismissReply: threadId => device.notifications.dismiss(getReplyNotificationId(threadId)),
     scheduleNotifications: scheduler.run,
     waitUntilIdle: scheduler.waitUntilIdle,
   };

@@ -1,3 +1,4 @@
+import { removeQueueItems } from '../store/responseQueue';
 import { addWithdrawal } from '../store/withdrawalQueue';
 import { queryKeys } from './queryKeys';
 
@@ -27,15 +28,21 @@ export function createParticipantService(dependencies) {
     sync.syncPlan();
   }
 
+  async function deleteLocalResults(participantId) {
+    await removeQueueItems(
+      stores,
+      item => item.participantId === participantId && item.syncState === 'failed'
+    );
+    await stores.summary.resetState();
+    queryClient.removeQueries({ queryKey: queryKeys.summary });
+  }
+
   /** Resolves once the request is on disk and the notifications are cancelled. */
   async function withdrawFromStudy({ deleteData }) {
     const { participantId } = stores.session.getState();
     await addWithdrawal(stores, { participantId, deleteData });
     questionnaire.discardDraft();
-    if (deleteData) {
-      await stores.summary.resetState();
-      queryClient.removeQueries({ queryKey: queryKeys.summary });
-    }
+    if (deleteData) await deleteLocalResults(participantId);
     await notifications.scheduleNotifications();
     sync.syncPlan();
   }

@@ -15,19 +15,19 @@ export function getRetryDelayMs(retryIndex, error) {
   return Math.min(Math.max(backoffMs, retryAfterMs), MAX_RETRY_DELAY_MS);
 }
 
-export function createResponseSync({ device, stores, api, queryClient, onResponsesSynced }) {
+export function createResponseSync({ device, stores, api, queryClient, onItemsSettled }) {
   const uploader = createResponseUploader({ device, stores, api });
 
-  function countSyncedItems() {
-    return listQueueItems(stores).filter(item => item.syncState === 'synced').length;
+  function countSettledItems() {
+    return listQueueItems(stores).filter(item => item.syncState !== 'pending').length;
   }
 
   const flushTask = createSerialTask(async () => {
-    const initialSyncedCount = countSyncedItems();
+    const initialSettledCount = countSettledItems();
     try {
       await uploader.sendPendingItems();
     } finally {
-      if (countSyncedItems() > initialSyncedCount) onResponsesSynced();
+      if (countSettledItems() > initialSettledCount) onItemsSettled();
     }
   });
 

@@ -17,9 +17,7 @@ export function createSessionService(dependencies) {
     await Promise.all([sessionWrite, resetParticipantStores(stores)]);
     queryClient.removeQueries();
     await notifications.scheduleNotifications();
-    await removeQueueItems(stores, item => item.syncState === 'synced').catch(
-      ignoreOperationalError
-    );
+    await removeQueueItems(stores, item => item.syncState === 'synced');
   }
 
   async function endSession(signOutReason) {
@@ -35,7 +33,7 @@ export function createSessionService(dependencies) {
     if (!stores.session.getState().participant) return;
     await clearParticipant({ signOutReason: 'device_moved' });
     // The participant has continued on another phone, which supersedes an unsent withdrawal.
-    await removeWithdrawals(stores, listPendingWithdrawals(stores)).catch(ignoreOperationalError);
+    await removeWithdrawals(stores, listPendingWithdrawals(stores));
   }
 
   function openApiSession(participantId, accessToken) {
@@ -63,10 +61,6 @@ export function createSessionService(dependencies) {
     await stores.preferences.updateState({
       pendingSignIn: { phoneE164, countryCode, isReturning, requestedAtMs: clock.getNowMs() },
     });
-  }
-
-  function cancelSignIn() {
-    return stores.preferences.updateState({ pendingSignIn: null });
   }
 
   async function verifyCode({ phoneE164, code, confirmMove = false }) {
@@ -109,7 +103,6 @@ export function createSessionService(dependencies) {
   return {
     restoreSession,
     requestCode,
-    cancelSignIn,
     verifyCode,
     flushBeforeSignOut,
     signOut,

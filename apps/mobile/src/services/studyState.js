@@ -8,9 +8,12 @@ import { getCurrentLocalDate } from './localTime';
 export function getParticipant({ stores }) {
   const { participant } = stores.session.getState();
   if (!participant) return null;
-  const isWithdrawalPending = listPendingWithdrawals(stores).length > 0;
+  const withdrawals = listPendingWithdrawals(stores);
+  const isWithdrawalPending = withdrawals.length > 0;
+  const isDeletionRequested =
+    Boolean(participant.deletionRequestedAt) || withdrawals.some(({ deleteData }) => deleteData);
   const status = isWithdrawalPending ? 'withdrawn' : participant.status;
-  return { ...participant, status, isWithdrawalPending };
+  return { ...participant, status, isWithdrawalPending, isDeletionRequested };
 }
 
 function listCountedItems(stores) {

@@ -5,8 +5,8 @@ import { createResponseSync } from './responseSync';
 export function createSyncService(dependencies) {
   const responseSync = createResponseSync({
     ...dependencies,
-    // A synced response can change the payout and the status.
-    onResponsesSynced: () => planSync.syncPlan(),
+    // A synced response can change the payout, and a rejected 40th one resumes the prompts.
+    onItemsSettled: () => planSync.syncPlan(),
   });
   const { flushResponseQueue } = responseSync;
   const planSync = createPlanSync({ ...dependencies, flushResponseQueue });

@@ -2,26 +2,32 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { startForegroundTimers } from './foregroundTimers';
 import { subscribeToPush } from './pushSubscription';
 
+/** Returns an idempotent on/off setter for a task whose `startTask` returns its stop function. */
+function createTaskToggle(startTask) {
+  let stopTask = null;
+  return isEnabled => {
+    if (isEnabled) {
+      stopTask ??= startTask();
+      return;
+    }
+    stopTask?.();
+    stopTask = null;
+  };
+}
+
 /**
- * Syncs now, on foreground and on reconnect, and runs the push channel and the timers while a
- * participant is signed in with the app in the foreground. Returns a function that stops all of it.
+ * Syncs now, on foreground and on reconnect, and runs the timers and the push channel while the app
+ * is in the foreground. Returns a function that stops all of it.
  */
 export function startSyncTriggers(services) {
   const { device, stores, queryClient, sync } = services;
-  let foregroundCleanups = [];
-
-  function stopForegroundTasks() {
-    foregroundCleanups.forEach(cleanUp => cleanUp());
-    foregroundCleanups = [];
-  }
+  const setTimersEnabled = createTaskToggle(() => startForegroundTimers(services));
+  const setPushEnabled = createTaskToggle(() => subscribeToPush(services));
 
   function updateForegroundTasks() {
-    const shouldRun = device.appState.getIsActive() && stores.session.getState().participant;
-    if (!shouldRun) {
-      stopForegroundTasks();
-    } else if (foregroundCleanups.length === 0) {
-      foregroundCleanups = [startForegroundTimers(services), subscribeToPush(services)];
-    }
+    const isActive = device.appState.getIsActive();
+    setTimersEnabled(isActive);
+    setPushEnabled(isActive && stores.session.getState().participant !== null);
   }
 
   function updateNetworkState() {
@@ -52,7 +58,8 @@ export function startSyncTriggers(services) {
     device.network.subscribe(handleNetworkChange),
     device.appState.subscribe(handleAppStateChange),
     stores.session.subscribe(updateForegroundTasks),
-    stopForegroundTasks,
+    () => setTimersEnabled(false),
+    () => setPushEnabled(false),
     () => queryClient.unmount(),
   ];
   updateForegroundTasks();

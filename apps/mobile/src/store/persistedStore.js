@@ -20,11 +20,15 @@ export function createPersistedStore(storage, name, initialState) {
     return runInOrder(async () => store.setState({ ...initialState, ...(await entry.read()) }));
   }
 
-  /** Writes `getChanges(state)`, then publishes it. A failed write rejects and changes nothing. */
-  function commitState(getChanges) {
+  /**
+   * Writes `getChanges(state)`, then publishes it. A failed write rejects and changes nothing,
+   * unless `isWriteOptional` is set.
+   */
+  function commitState(getChanges, { isWriteOptional = false } = {}) {
     return runInOrder(async () => {
       const changes = getChanges(store.getState());
-      await entry.write({ ...store.getState(), ...changes });
+      const write = entry.write({ ...store.getState(), ...changes });
+      await (isWriteOptional ? write.catch(ignoreStorageError) : write);
       store.setState(changes);
     });
   }

@@ -20,14 +20,19 @@ export function addQueueItem(stores, item) {
   return stores.responseQueue.commitState(({ items }) => ({ items: [...items, item] }));
 }
 
+/** A full disk must not stop uploads. A lost update only repeats a request that is safe to repeat. */
 export function updateQueueItem(stores, itemId, changes) {
-  return stores.responseQueue.commitState(({ items }) => ({
-    items: items.map(item => (item.id === itemId ? { ...item, ...changes } : item)),
-  }));
+  return stores.responseQueue.commitState(
+    ({ items }) => ({
+      items: items.map(item => (item.id === itemId ? { ...item, ...changes } : item)),
+    }),
+    { isWriteOptional: true }
+  );
 }
 
 export function removeQueueItems(stores, shouldRemove) {
-  return stores.responseQueue.commitState(({ items }) => ({
-    items: items.filter(item => !shouldRemove(item)),
-  }));
+  return stores.responseQueue.commitState(
+    ({ items }) => ({ items: items.filter(item => !shouldRemove(item)) }),
+    { isWriteOptional: true }
+  );
 }

@@ -13,7 +13,10 @@ export function addWithdrawal(stores, withdrawal) {
 }
 
 export function removeWithdrawals(stores, withdrawals) {
-  return stores.withdrawalQueue.commitState(({ items }) => ({
-    items: items.filter(item => !withdrawals.includes(item)),
-  }));
+  return stores.withdrawalQueue.commitState(
+    ({ items }) => ({
+      items: items.filter(item => !withdrawals.includes(item)),
+    }),
+    { isWriteOptional: true }
+  );
 }

@@ -66,13 +66,18 @@ export async function createActiveParticipant(options) {
   return enrolment;
 }
 
-/** Moves to `prompt`, opens it and fills in a smell report with a photo. */
+/** Sets the open draft to a smell report with a photo. `answers` overrides fields of the draft. */
+export async function completeDraft({ questionnaire }, answers) {
+  questionnaire.updateDraft({ ...SMELL_ANSWERS, ...answers });
+  await questionnaire.attachPhoto(SAMPLE_PHOTO_URI);
+}
+
+/** Moves both clocks to `prompt`, opens it and completes its draft. */
 export async function fillDraft(services, prompt, answers) {
   await services.sync.waitUntilIdle();
   await moveToPrompt(services.device, prompt);
   expect(services.questionnaire.openPrompt(prompt.id)).toBe('open');
-  services.questionnaire.updateDraft({ ...SMELL_ANSWERS, ...answers });
-  await services.questionnaire.attachPhoto(SAMPLE_PHOTO_URI);
+  await completeDraft(services, answers);
 }
 
 /** Submits a response to `prompt`, waits for the first attempt to send it and returns its id. */
@@ -81,4 +86,10 @@ export async function answerPrompt(services, prompt, answers) {
   const responseId = await services.questionnaire.submitDraft();
   await services.sync.waitUntilIdle();
   return responseId;
+}
+
+/** Switches airplane mode on, leaves it on, and queues a response to `prompt`. */
+export async function answerPromptOffline(services, prompt) {
+  services.device.controls.setState({ isAirplaneMode: true });
+  return answerPrompt(services, prompt);
 }

@@ -32,7 +32,10 @@ const INSERT_PAST_RESPONSES = `
 export async function insertPastResponses(participantId, responseCount) {
   const values = [participantId, responseCount];
   await queryDatabase(INSERT_PAST_RESPONSES, values);
-  await queryDatabase('UPDATE participants SET completed_count = $2 WHERE id = $1', values);
+  await queryDatabase(
+    'UPDATE participants SET completed_count = $2, last_response_at = study_started_at WHERE id = $1',
+    values
+  );
   if (responseCount < TARGET_RESPONSE_COUNT) return;
   await queryDatabase(
     `WITH future_prompts AS (

@@ -49,6 +49,11 @@ export async function killServices(services) {
   return createTestDevice(deviceState);
 }
 
+/** Kills `services` and returns new ones, on a copy of the device that has no injected fault. */
+export async function relaunchServices(services) {
+  return startServices(await killServices(services));
+}
+
 /** Moves the app to the background and back, and waits for the sync that this starts. */
 export async function resumeApp({ device, sync }) {
   device.controls.setState({ isAppActive: false });
