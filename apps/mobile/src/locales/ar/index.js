@@ -7,3 +7,4 @@ export { default as payout } from './payout.json';
 export { default as settings } from './settings.json';
 export { default as summary } from './summary.json';
 export { default as notifications } from './notifications.json';
+export { default as discard } from './discard.json';

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../styles/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+export function IconListItem({ icon, text }) {
+  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+
+  return (
+    <View style={styles.row}>
+      {!isLargeText && <Icon name={icon} color={colors.accent} />}
+      <AppText style={styles.text}>{text}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1 },
+});

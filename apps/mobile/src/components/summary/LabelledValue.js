@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../styles/layout';
+import { AppText } from '../common/AppText';
+
+/** A label and its value on one line, or on two if they do not fit. */
+export function LabelledValue({ label, value }) {
+  const { t } = useTranslation();
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t('summary.labelledValue', { label, value })}
+      style={styles.row}
+    >
+      <AppText>{label}</AppText>
+      <AppText variant="label" tone="accent" isBold>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});
