@@ -3,6 +3,8 @@ import { createAccountRateLimit } from '../middleware/rateLimit.js';
 import { registerAuthRoutes } from './auth.routes.js';
 import { registerHealthRoutes } from './health.routes.js';
 import { registerParticipantRoutes } from './participant.routes.js';
+import { registerPhotoRoutes } from './photo.routes.js';
+import { registerStudyRoutes } from './study.routes.js';
 
 /** Every route registered here requires a participant's access token. */
 async function registerSignedInRoutes(app) {
@@ -18,6 +20,8 @@ async function registerSignedInRoutes(app) {
   });
 
   app.register(registerParticipantRoutes);
+  app.register(registerStudyRoutes);
+  app.register(registerPhotoRoutes);
 }
 
 export async function registerRoutes(app) {

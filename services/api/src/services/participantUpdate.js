@@ -1,8 +1,11 @@
 import { isValidWakingWindow, parseEmailAddress } from '@nosenote/domain';
-import { lockParticipant, updateParticipant } from '../db/participants.js';
-import { HttpError, NotFoundError, ValidationError } from '../httpError.js';
+import { updateParticipant } from '../db/participants.js';
+import { HttpError, ValidationError } from '../httpError.js';
 import { buildConsentStatement } from './consent.js';
+import { replanForTimeZone, replanForWakingHours } from './replanning.js';
 import { requireConsent, requireEligibility } from './setupGuards.js';
+import { lockParticipantWithCurrentStatus } from './studyEnd.js';
+import { buildPreviousWakingWindows } from './wakingWindows.js';
 
 function getCanonicalTimeZone(timeZone) {
   try {
@@ -35,6 +38,8 @@ function getConsentChanges(context, participant, { consentVersion }) {
 function getScheduleChanges(participant, fields, now) {
   const hasWakingHours = fields.wakeStart !== undefined || fields.wakeEnd !== undefined;
   if (!hasWakingHours && fields.timeZone === undefined) return {};
+  // The phone reports its zone on every sync, which would undo the erasure.
+  if (participant.deletionRequestedAt) return {};
   requireEligibility(participant);
   requireConsent(participant);
 
@@ -49,13 +54,31 @@ function getScheduleChanges(participant, fields, now) {
   return { ...changes, status: 'active', studyStartedAt: now };
 }
 
+/** Stores `changes`, and re-plans if they hold a new time zone or new waking hours. */
+async function updateActiveParticipant(trx, previous, changes, now) {
+  const { wakeStart, wakeEnd, timeZone } = { ...previous, ...changes };
+  const hasNewWakingHours = wakeStart !== previous.wakeStart || wakeEnd !== previous.wakeEnd;
+  const previousWakingWindows = hasNewWakingHours
+    ? buildPreviousWakingWindows({ ...previous, timeZone }, now)
+    : previous.previousWakingWindows;
+  const participant = await updateParticipant(trx, previous.id, {
+    ...changes,
+    previousWakingWindows: JSON.stringify(previousWakingWindows),
+  });
+
+  if (timeZone !== previous.timeZone) {
+    await replanForTimeZone(trx, participant, now);
+  } else if (hasNewWakingHours) {
+    await replanForWakingHours(trx, participant, now);
+  }
+  return participant;
+}
+
 /** Applies the fields of `PUT /participant` in setup order, so one call may hold several steps. */
 export function applyParticipantUpdate(context, participantId, fields) {
   const now = context.clock.getNow();
   return context.db.transaction(async trx => {
-    const previous = await lockParticipant(trx, participantId);
-    if (!previous) throw new NotFoundError('Participant', participantId);
-
+    const previous = await lockParticipantWithCurrentStatus(trx, participantId, now);
     const changes = {
       language: fields.language ?? previous.language,
       eligibilityConfirmed: fields.eligibilityConfirmed ?? previous.eligibilityConfirmed,
@@ -64,6 +87,7 @@ export function applyParticipantUpdate(context, participantId, fields) {
     };
     Object.assign(changes, getConsentChanges(context, { ...previous, ...changes }, fields));
     Object.assign(changes, getScheduleChanges({ ...previous, ...changes }, fields, now));
+    if (previous.status === 'active') return updateActiveParticipant(trx, previous, changes, now);
     return updateParticipant(trx, participantId, changes);
   });
 }

@@ -1,0 +1,35 @@
+import { findPhoto } from '../db/photos.js';
+import { HttpError, NotFoundError } from '../httpError.js';
+import { storePhoto } from '../services/photoUpload.js';
+
+const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+
+async function readPhotoField(request) {
+  try {
+    const part = await request.file({ limits: { fileSize: MAX_UPLOAD_BYTES, fields: 0 } });
+    const upload = await part?.toBuffer();
+    if (part?.fieldname === 'photo') return upload;
+  } catch (error) {
+    if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
+      throw new HttpError(413, 'photo_too_large', `photo exceeds ${MAX_UPLOAD_BYTES} bytes`);
+    }
+    // Every other failure is a malformed body, for which the parser has no common code or class.
+    throw new HttpError(400, 'invalid_photo', `The multipart body is invalid: ${error.message}`);
+  }
+  throw new HttpError(400, 'invalid_photo', 'The multipart body has no file in the field photo');
+}
+
+export async function postPhoto(request, reply) {
+  const upload = await readPhotoField(request);
+  const photoKey = await storePhoto(request.server.context, request.participant, upload);
+  return reply.code(201).send({ photoKey });
+}
+
+export async function getPhoto(request, reply) {
+  const { db, photoStorage } = request.server.context;
+  const { photoKey } = request.params;
+  const photo = await findPhoto(db, { photoKey, participantId: request.participant.id });
+  const stream = photo && (await photoStorage.openPhoto(photo.photoKey));
+  if (!stream) throw new NotFoundError('Photo', photoKey);
+  return reply.type('image/jpeg').send(stream);
+}

@@ -1,0 +1,17 @@
+export function insertPhoto(db, photo) {
+  return db('photos').insert(photo);
+}
+
+export function findPhoto(db, { photoKey, participantId }) {
+  return db('photos').where({ photoKey, participantId }).first();
+}
+
+/** Returns `{ uploadCount, firstCreatedAt }` of the photos uploaded after `createdAfter`. */
+export function countRecentUploads(db, { participantId, createdAfter }) {
+  return db('photos')
+    .where({ participantId })
+    .where('createdAt', '>', createdAfter)
+    .count({ uploadCount: '*' })
+    .min({ firstCreatedAt: 'createdAt' })
+    .first();
+}
