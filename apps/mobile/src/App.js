@@ -16,7 +16,7 @@ function AppContent() {
   const direction = useDirection();
 
   return (
-    <GestureHandlerRootView testID="app-root" style={[styles.root, { direction }]}>
+    <GestureHandlerRootView style={[styles.root, { direction }]}>
       {isReady && <RootNavigator />}
     </GestureHandlerRootView>
   );
