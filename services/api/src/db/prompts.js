@@ -27,3 +27,14 @@ export async function updatePrompts(db, prompts, changes) {
 export function markPromptOpened(db, id, openedAt) {
   return db('prompts').where({ id, openedAt: null }).update({ openedAt });
 }
+
+/** Lists the active participants who have fetched prompts on at least `dateCount` local dates. */
+export function listActiveParticipantIdsWithDates(db, dateCount) {
+  return db('participants')
+    .join('prompts', 'prompts.participantId', 'participants.id')
+    .where({ status: 'active', cancelledAt: null })
+    .whereNotNull('fetchedAt')
+    .groupBy('participants.id')
+    .havingRaw('count(DISTINCT local_date) >= ?', [dateCount])
+    .pluck('participants.id');
+}
