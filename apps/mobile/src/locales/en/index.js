@@ -8,3 +8,8 @@ export { default as settings } from './settings.json';
 export { default as summary } from './summary.json';
 export { default as notifications } from './notifications.json';
 export { default as discard } from './discard.json';
+export { default as categories } from './categories.json';
+export { default as places } from './places.json';
+export { default as scales } from './scales.json';
+export { default as home } from './home.json';
+export { default as questionnaire } from './questionnaire.json';

@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import { iconSizes, MIN_CONTROL_SIZE, OUTLINE_WIDTH, spacing } from '../../../styles/layout';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+
+/** It has an icon in both states, so that selecting it does not move the other chips. */
+export function CategoryChip({ label, isSelected, onPress }) {
+  const { colors } = useTheme();
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[
+        styles.chip,
+        { backgroundColor: colors.card, borderColor: colors.divider },
+        isSelected && { backgroundColor: colors.accentSurface, borderColor: colors.accent },
+      ]}
+    >
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'add'}
+        size={iconSizes.small}
+        color={isSelected ? colors.accent : colors.border}
+      />
+      <AppText variant="label" style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    minHeight: MIN_CONTROL_SIZE,
+    paddingStart: spacing.sm,
+    paddingEnd: spacing.md,
+    paddingVertical: spacing.xs,
+    borderWidth: OUTLINE_WIDTH,
+    borderRadius: MIN_CONTROL_SIZE / 2,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,27 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { radii, spacing } from '../../../styles/layout';
+import { useTheme } from '../../hooks/useTheme';
+
+// iOS crops a photo to the preview's aspect ratio, so the preview has that of the sensor.
+const ASPECT_RATIO = 3 / 4;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.52;
+
+export function PhotoFrame({ children }) {
+  const { colors } = useTheme();
+  const windowSize = useWindowDimensions();
+  const width = Math.min(
+    windowSize.width - 2 * spacing.base,
+    windowSize.height * MAX_WINDOW_HEIGHT_FRACTION * ASPECT_RATIO
+  );
+
+  return <View style={[styles.frame, { width, backgroundColor: colors.track }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignSelf: 'center',
+    aspectRatio: ASPECT_RATIO,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+});

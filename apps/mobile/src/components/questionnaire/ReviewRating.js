@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { OUTLINE_WIDTH, radii, spacing } from '../../../styles/layout';
+import { useRatingText } from '../../hooks/useRatingText';
+import { useTheme } from '../../hooks/useTheme';
+import { LabelledScale } from './LabelledScale';
+
+const MARKER_SIZE = 14;
+
+export function ReviewRating({ scale, rating }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const ratingText = useRatingText(scale, rating);
+  const lineStyle = { height: OUTLINE_WIDTH, backgroundColor: colors.border };
+
+  return (
+    <View accessible aria-label={t(`scales.${scale}.name`)} aria-valuetext={ratingText}>
+      <LabelledScale scale={scale}>
+        <View style={styles.track}>
+          <View style={[lineStyle, { flexGrow: rating }]} />
+          <View style={[styles.marker, { backgroundColor: colors.accent }]} />
+          <View style={[lineStyle, { flexGrow: 1 - rating }]} />
+        </View>
+      </LabelledScale>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.xs },
+  marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: radii.round },
+});

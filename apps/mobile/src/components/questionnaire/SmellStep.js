@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../styles/layout';
+import { useDraftField } from '../../hooks/useDraftField';
+import { ChoiceGroup } from './ChoiceGroup';
+import { SmellIllustration } from './SmellIllustration';
+import { StepPage } from './StepPage';
+
+export function SmellStep({ stepNavigation }) {
+  const { t } = useTranslation();
+  const [smelledSomething, setSmelledSomething] = useDraftField('smelledSomething');
+  const options = [true, false].map(hasSmell => ({
+    value: hasSmell,
+    label: hasSmell ? t('questionnaire.smell.yes') : t('questionnaire.smell.no'),
+    illustration: <SmellIllustration hasSmell={hasSmell} />,
+  }));
+
+  return (
+    <StepPage step="smell" stepNavigation={stepNavigation} hint={t('questionnaire.smell.hint')}>
+      <View style={styles.choices}>
+        <ChoiceGroup
+          label={t('questionnaire.titles.smell')}
+          options={options}
+          selectedValue={smelledSomething}
+          onSelect={setSmelledSomething}
+          tileStyle={styles.tile}
+        />
+      </View>
+    </StepPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { flexGrow: 1, justifyContent: 'center' },
+  tile: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
+});

@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+import { useDevice } from '../context/ServicesContext';
+
+/**
+ * Requests the camera permission if it is undetermined, and reads it again after a visit to the
+ * system settings. Returns null until it is known.
+ */
+export function useCameraPermission() {
+  const { cameraPermission, appState } = useDevice();
+  const [permission, setPermission] = useState(null);
+
+  useEffect(() => {
+    async function requestIfUndetermined() {
+      const initialPermission = await cameraPermission.get();
+      const isUndetermined = initialPermission === 'undetermined';
+      setPermission(isUndetermined ? await cameraPermission.request() : initialPermission);
+    }
+    requestIfUndetermined();
+    return appState.subscribe(async isActive => {
+      if (isActive) setPermission(await cameraPermission.get());
+    });
+  }, [cameraPermission, appState]);
+
+  return permission;
+}
