@@ -29,7 +29,7 @@ export async function getPhoto(request, reply) {
   const { db, photoStorage } = request.server.context;
   const { photoKey } = request.params;
   const photo = await findPhoto(db, { photoKey, participantId: request.participant.id });
-  const stream = photo && (await photoStorage.openPhoto(photo.photoKey));
-  if (!stream) throw new NotFoundError('Photo', photoKey);
-  return reply.type('image/jpeg').send(stream);
+  const jpeg = photo && (await photoStorage.readPhoto(photo.photoKey));
+  if (!jpeg) throw new NotFoundError('Photo', photoKey);
+  return reply.type('image/jpeg').send(jpeg);
 }

@@ -1,4 +1,4 @@
-import { mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 const SHARD_NAME_LENGTH = 2;
@@ -37,10 +37,9 @@ export function createPhotoStorage(photoDirectory) {
     await Promise.all([syncDirectory(shardDirectory), syncDirectory(photoDirectory)]);
   }
 
-  /** Resolves to a readable stream of the JPEG, or to null if the file does not exist. */
-  async function openPhoto(photoKey) {
-    const fileHandle = await open(getPhotoPath(photoKey)).catch(convertMissingFileToNull);
-    return fileHandle && fileHandle.createReadStream();
+  /** Resolves to the JPEG as a Buffer, or to null if the file does not exist. */
+  function readPhoto(photoKey) {
+    return readFile(getPhotoPath(photoKey)).catch(convertMissingFileToNull);
   }
 
   /** Resolves to the file's modification time, or to null if the file does not exist. */
@@ -65,5 +64,5 @@ export function createPhotoStorage(photoDirectory) {
     }
   }
 
-  return { getPhotoPath, savePhoto, openPhoto, getSavedAt, deletePhoto, listPhotoKeysByShard };
+  return { getPhotoPath, savePhoto, readPhoto, getSavedAt, deletePhoto, listPhotoKeysByShard };
 }
