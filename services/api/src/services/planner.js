@@ -43,7 +43,8 @@ function canAddPrompt(prompts, { localDate, slot, scheduledAt }, now) {
   return scheduledAt > now && isSlotFree && isAfterGap && isWithinDayLimit;
 }
 
-function drawDayPrompts(participant, localDate, getRandom) {
+/** Draws the prompt rows of all slots of `localDate`. */
+export function drawDayPrompts(participant, localDate, getRandom) {
   const { id: participantId, timeZone } = participant;
   const times = drawPromptTimes(resolveWakingWindow(participant, localDate), getRandom);
   return times.map((scheduledAt, index) => ({

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { jest } from '@jest/globals';
 import { addMinutes } from 'date-fns/addMinutes';
 import { createActiveParticipant } from './participants.js';
 
@@ -64,4 +65,9 @@ export async function answerPrompts(api, participant, responseCount, fields) {
     const result = await postResponse(participant, prompt, fields);
     expect(result.status).toBe(201);
   }
+}
+
+/** Fixes later draws, so that 08:00–22:00 has prompts at 09:45, 13:15, 16:45 and 20:15. */
+export function drawSegmentMidpoints() {
+  jest.spyOn(Math, 'random').mockReturnValue(0.5);
 }
