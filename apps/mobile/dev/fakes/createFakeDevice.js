@@ -16,12 +16,14 @@ import { SAMPLE_PHOTO_URI } from './samplePhoto';
 /**
  * Creates a `device` with the interface of src/device/, plus the `controls` that drive it.
  *
- * `sendRequest` is the axios adapter that reaches the API. `encodePhoto` converts a source URI to a
- * JPEG data URI. Every other option overrides a field of DEFAULT_DEVICE_STATE.
+ * `sendRequest` is the axios adapter that reaches the API. The camera and the image picker return
+ * `samplePhotoUri`, and `encodePhoto` converts such a URI to a JPEG data URI. Every other option
+ * overrides a field of DEFAULT_DEVICE_STATE.
  */
 export function createFakeDevice({
   apiUrl,
   sendRequest,
+  samplePhotoUri = SAMPLE_PHOTO_URI,
   encodePhoto = async sourceUri => sourceUri,
   ...initialState
 } = {}) {
@@ -44,7 +46,7 @@ export function createFakeDevice({
   }
 
   async function pickImage() {
-    return getState().isImagePickerCancelled ? null : SAMPLE_PHOTO_URI;
+    return getState().isImagePickerCancelled ? null : samplePhotoUri;
   }
 
   async function openSettings(pageName) {
@@ -92,7 +94,7 @@ export function createFakeDevice({
     splashScreen: { hide: () => setState({ isSplashScreenVisible: false }) },
     components: {
       Pager: FakePager,
-      Camera: createFakeCamera(store),
+      Camera: createFakeCamera(store, samplePhotoUri),
       TimePicker: createFakeTimePicker(store),
       RemoteImage: FakeRemoteImage,
     },

@@ -1,11 +1,10 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { Image } from 'react-native';
-import { SAMPLE_PHOTO_URI } from '../samplePhoto';
 
-export function createFakeCamera(store) {
+export function createFakeCamera(store, photoUri) {
   async function takePicture() {
     if (store.getState().cameraFailure === 'capture') throw new Error('Simulated capture failure');
-    return SAMPLE_PHOTO_URI;
+    return photoUri;
   }
 
   return function FakeCamera({ ref, facing, onReady, onError, style }) {
@@ -20,6 +19,6 @@ export function createFakeCamera(store) {
     });
     useEffect(() => reportStatus(), [facing]);
 
-    return <Image testID={`camera-${facing}`} source={{ uri: SAMPLE_PHOTO_URI }} style={style} />;
+    return <Image testID={`camera-${facing}`} source={{ uri: photoUri }} style={style} />;
   };
 }
