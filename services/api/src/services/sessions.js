@@ -35,7 +35,7 @@ async function assignDevice(trx, participant, { deviceId, confirmMove, now }) {
     throw new HttpError(403, 'already_participated', 'phoneE164 belongs to a deleted participant');
   }
   if (participant.deviceId === deviceId) return participant;
-  if (!confirmMove) {
+  if (participant.deviceId && !confirmMove) {
     throw new HttpError(409, 'device_change', 'deviceId is new; repeat with confirmMove: true');
   }
   const movedParticipant = await updateParticipant(trx, participant.id, { deviceId });
