@@ -1,0 +1,3 @@
+import { defineObject, uuidSchema } from './common.js';
+
+export const idParamsSchema = defineObject({ id: uuidSchema });
