@@ -1,0 +1,8 @@
+export function Checkbox({ label, ...inputProps }) {
+  return (
+    <label className="checkbox">
+      <input type="checkbox" {...inputProps} />
+      {label}
+    </label>
+  );
+}

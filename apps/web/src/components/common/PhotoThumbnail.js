@@ -1,0 +1,24 @@
+import { teamApi } from '../../services/teamApi.js';
+import { Button } from './Button.js';
+import { Dialog } from './Dialog.js';
+import { DialogButton } from './DialogButton.js';
+
+/** An uncropped thumbnail that opens the full photo. */
+export function PhotoThumbnail({ photoKey, label }) {
+  function renderDialog(onClose) {
+    return (
+      <Dialog title={label} className="photo-dialog" onCancel={onClose}>
+        <img src={teamApi.getPhotoUrl(photoKey)} alt="Full size" />
+        <div className="row row-end">
+          <Button onClick={onClose}>Close</Button>
+        </div>
+      </Dialog>
+    );
+  }
+
+  return (
+    <DialogButton variant="text" className="photo-thumbnail" renderDialog={renderDialog}>
+      <img src={teamApi.getThumbnailUrl(photoKey)} alt={label} loading="lazy" />
+    </DialogButton>
+  );
+}

@@ -1,0 +1,32 @@
+import { teamApi } from '../../services/teamApi.js';
+import { formatCountry, formatMoney } from '../../utils/formatters.js';
+import { ConfirmButton } from '../common/ConfirmButton.js';
+import { DialogButton } from '../common/DialogButton.js';
+import { CountryDialog } from './CountryDialog.js';
+
+export function CountryActions({ country }) {
+  const { code, open, currency, baseAmount, bonusAmount } = country;
+  const verb = open ? 'Close' : 'Open';
+  return (
+    <div className="row-actions">
+      <DialogButton
+        variant="text"
+        renderDialog={onClose => <CountryDialog country={country} onClose={onClose} />}
+      >
+        Edit payment
+      </DialogButton>
+      <ConfirmButton
+        label={`${verb} recruitment`}
+        title={`${verb} recruitment: ${formatCountry(code)}`}
+        successMessage={open ? 'Recruitment closed.' : 'Recruitment opened.'}
+        onConfirm={() =>
+          teamApi.saveCountry(code, { open: !open, currency, baseAmount, bonusAmount })
+        }
+      >
+        {open
+          ? 'Nobody new can sign up there. Current participants carry on, and can still sign in.'
+          : `People there can sign up at once. They are promised ${formatMoney(baseAmount, currency)} and a bonus of ${formatMoney(bonusAmount, currency)}.`}
+      </ConfirmButton>
+    </div>
+  );
+}

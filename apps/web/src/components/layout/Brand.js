@@ -1,0 +1,10 @@
+import logoUrl from '../../assets/logo.svg';
+
+export function Brand() {
+  return (
+    <span className="brand">
+      <img src={logoUrl} alt="" width={40} height={40} />
+      Nosenote
+    </span>
+  );
+}

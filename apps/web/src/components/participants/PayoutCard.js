@@ -1,0 +1,32 @@
+import { formatMoney } from '../../utils/formatters.js';
+import { Card } from '../common/Card.js';
+import { DataTable } from '../common/DataTable.js';
+import { DetailList } from '../common/DetailList.js';
+import { GIFT_CARD_COLUMN, RESEND_COLUMN, SENT_AT_COLUMN } from '../payouts/giftCardColumns.js';
+import { PayoutBadge } from './PayoutBadge.js';
+
+/** `currency` is null until the participant consents. */
+function formatAward(amount, currency, isEarned) {
+  return currency && `${formatMoney(amount, currency)}, ${isEarned ? 'earned' : 'not earned'}`;
+}
+
+export function PayoutCard({ participant, giftCards }) {
+  const { payout, payoutEmail } = participant;
+  const details = {
+    Base: formatAward(payout.baseAmount, payout.currency, payout.baseEarned),
+    Bonus: formatAward(payout.bonusAmount, payout.currency, payout.bonusEarned),
+    Choice: participant.paymentChoice === 'donate' ? 'Donation' : 'Gift card',
+  };
+  return (
+    <Card title="Payout" description={payoutEmail} action={<PayoutBadge payout={payout} />}>
+      <DetailList details={details} />
+      {giftCards.length > 0 && (
+        <DataTable
+          label="Gift cards"
+          columns={[GIFT_CARD_COLUMN, SENT_AT_COLUMN, RESEND_COLUMN]}
+          rows={giftCards}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+import { createTeamApi } from '@nosenote/http-client';
+
+export const teamApi = createTeamApi();

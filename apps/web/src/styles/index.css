@@ -1,0 +1,15 @@
+@import '@fontsource/roboto/400.css';
+@import '@fontsource/roboto/500.css';
+@import '@fontsource/roboto/700.css';
+@import './tokens.css';
+@import './base.css';
+@import './layout.css';
+@import './surfaces.css';
+@import './buttons.css';
+@import './forms.css';
+@import './table.css';
+@import './overview.css';
+@import './participant.css';
+@import './inbox.css';
+@import './photos.css';
+@import './payouts.css';
