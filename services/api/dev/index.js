@@ -19,6 +19,11 @@ const PREVIEW_CORS_OPTIONS = {
   exposedHeaders: [API_VERSION_HEADER, 'retry-after'],
 };
 
+/** A browser cannot set a WebSocket's headers, so the preview sends its token as the subprotocol. */
+function copySubprotocolToAuthorization({ headers }) {
+  headers.authorization ??= `Bearer ${headers['sec-websocket-protocol']}`;
+}
+
 function printSms({ to, text }) {
   console.log(`SMS to ${to}: ${text}`);
 }
@@ -39,6 +44,7 @@ await runEntryPoint(async () => {
     photoStorage: createPhotoStorage(config.photoDirectory),
   });
   app.register(cors, PREVIEW_CORS_OPTIONS);
+  app.server.prependListener('upgrade', copySubprotocolToAuthorization);
   app.register(registerDevRoutes);
   await seedDatabase(app.context, { hasParticipants: process.env.SEED_PARTICIPANTS !== 'false' });
 

@@ -5,9 +5,10 @@ import { buildConsentStatement } from '../services/consent.js';
 import { applyParticipantUpdate } from '../services/participantUpdate.js';
 import { addPayout } from '../services/payout.js';
 import { requireConsent } from '../services/setupGuards.js';
+import { refreshStatus } from '../services/studyEnd.js';
 
 export async function getParticipant(request) {
-  return addPayout(request.participant);
+  return addPayout(await refreshStatus(request.server.context, request.participant));
 }
 
 export async function putParticipant(request) {
