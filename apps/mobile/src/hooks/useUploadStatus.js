@@ -7,8 +7,7 @@ import { useSyncState } from './useSyncState';
 export function useUploadStatus(responseId) {
   const { sync } = useServices();
   const isOffline = useIsOffline();
-  // A synced item leaves the queue once the plan lists its prompt as answered.
-  const syncState = useSyncState(responseId) ?? 'synced';
+  const syncState = useSyncState(responseId);
   const [hasFirstAttemptEnded, setHasFirstAttemptEnded] = useState(false);
 
   useEffect(() => {
