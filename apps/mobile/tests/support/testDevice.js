@@ -1,4 +1,5 @@
 import { MS_PER_MINUTE } from '@nosenote/domain';
+import { timeoutManager } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { createServices } from '../../src/services/createServices';
@@ -6,6 +7,14 @@ import { API_URL, getServerTimeMs, setServerTime } from './testApi';
 import { createTestTransport } from './testTransport';
 
 const createdServices = [];
+
+// react-query cannot cancel a backoff delay, whose timer would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: timer => clearInterval(timer),
+});
 
 afterEach(async () => {
   await Promise.all(createdServices.splice(0).map(services => services.stop()));

@@ -63,6 +63,8 @@ export function createReplyGate() {
   });
   gate.holdReply = async config => {
     const response = await nodeHttpAdapter(config);
+    // The client repeats a request whose token had expired, and the repetition is the one to hold.
+    if (response.status === 401) return response;
     await new Promise(resolve => {
       gate.releaseReply = resolve;
       config.signal?.addEventListener('abort', resolve);

@@ -1,0 +1,161 @@
+import { MS_PER_DAY } from '@nosenote/domain';
+import { getParticipant, getProgress } from '../../../src/services/studyState';
+import {
+  answerPromptOffline,
+  ENROLMENT_TIME,
+  signIn,
+  startActiveParticipant,
+} from '../../support/participants';
+import { listScheduledPromptIds, listSyncStates } from '../../support/serviceState';
+import { queryDatabase } from '../../support/testApi';
+import {
+  listScheduledNotifications,
+  moveToPrompt,
+  relaunchServices,
+  setAirplaneMode,
+  setClocks,
+} from '../../support/testDevice';
+import { createReplyGate, failWithTimeout, replyWithApiError } from '../../support/testTransport';
+
+let services, device, participant, prompts;
+
+async function getServerParticipant() {
+  const [row] = await queryDatabase('SELECT * FROM participants WHERE id = $1', [participant.id]);
+  return row;
+}
+
+describe('the 40th response, submitted offline', () => {
+  beforeEach(async () => {
+    ({ services, device, prompts } = await startActiveParticipant({ responseCount: 39 }));
+    await answerPromptOffline(services, prompts[0]);
+  });
+
+  test('ends the study', () => {
+    expect(getProgress(services)).toEqual({ completedCount: 40, isStudyEnded: true });
+  });
+
+  test('cancels every notification', () => {
+    expect(device.controls.getState().scheduledNotifications).toEqual([]);
+  });
+
+  test('makes the next prompt unavailable', async () => {
+    await moveToPrompt(device, prompts[1]);
+
+    expect(services.questionnaire.openPrompt(prompts[1].id)).toBe('unavailable');
+  });
+
+  test('earns the bonus once it is sent', async () => {
+    await setAirplaneMode(services, false);
+
+    expect(getParticipant(services)).toMatchObject({
+      status: 'completed',
+      payout: { bonusEarned: true },
+    });
+  });
+
+  test('restores the notifications if the server rejects it', async () => {
+    const gate = createReplyGate();
+    device.transport.injectFault('POST /photos', gate.holdReply);
+    device.transport.injectFault('POST /responses', replyWithApiError(422, 'prompt_expired'));
+    device.controls.setState({ isAirplaneMode: false });
+    await Promise.all([gate.whenHeld, services.sync.syncPlan()]);
+
+    gate.releaseReply();
+    await services.sync.waitUntilIdle();
+
+    expect(listScheduledPromptIds(device)).toContain(prompts[1].id);
+  });
+});
+
+describe('active day 20', () => {
+  beforeEach(async () => {
+    ({ services, device } = await startActiveParticipant());
+    for (let dayIndex = 1; dayIndex < 20; dayIndex += 1) {
+      await setClocks(device, Date.parse(ENROLMENT_TIME) + dayIndex * MS_PER_DAY);
+      await services.sync.syncPlan();
+    }
+  });
+
+  test('has no reminder after its four prompts', () => {
+    expect(listScheduledPromptIds(device)).toHaveLength(4);
+    expect(listScheduledNotifications(device, 'reminder')).toEqual([]);
+  });
+
+  test('ends the study after its last prompt, without a sync', () => {
+    expect(getProgress(services).isStudyEnded).toBe(false);
+
+    device.controls.advanceClock(MS_PER_DAY);
+
+    expect(getProgress(services).isStudyEnded).toBe(true);
+  });
+});
+
+describe('an offline withdrawal', () => {
+  beforeEach(async () => {
+    ({ services, device, participant, prompts } = await startActiveParticipant());
+    await setAirplaneMode(services, true);
+    await services.participant.withdrawFromStudy({ deleteData: false });
+  });
+
+  test('cancels every notification at once', () => {
+    expect(device.controls.getState().scheduledNotifications).toEqual([]);
+  });
+
+  test('stays in effect after a relaunch', async () => {
+    const relaunched = await relaunchServices(services);
+
+    expect(getParticipant(relaunched)).toMatchObject({
+      status: 'withdrawn',
+      isWithdrawalPending: true,
+    });
+    expect(relaunched.device.controls.getState().scheduledNotifications).toEqual([]);
+  });
+
+  test('is sent on reconnect', async () => {
+    await setAirplaneMode(services, false);
+
+    expect((await getServerParticipant()).status).toBe('withdrawn');
+    expect(getParticipant(services).isWithdrawalPending).toBe(false);
+  });
+
+  test('is sent at the next sign-in if the participant signs out first', async () => {
+    await services.session.signOut();
+    await moveToPrompt(device, prompts[0]);
+    await setAirplaneMode(services, false);
+
+    await signIn(services, participant.phoneE164);
+
+    expect((await getServerParticipant()).status).toBe('withdrawn');
+  });
+});
+
+describe('a deletion request while the 20th response is pending', () => {
+  beforeEach(async () => {
+    ({ services, device, participant, prompts } = await startActiveParticipant({
+      responseCount: 19,
+    }));
+    await answerPromptOffline(services, prompts[0]);
+    await services.participant.withdrawFromStudy({ deleteData: true });
+    await services.sync.waitUntilIdle();
+  });
+
+  test('is sent after the response, which earns the base award', async () => {
+    await setAirplaneMode(services, false);
+
+    expect(getParticipant(services)).toMatchObject({
+      deletionRequestedAt: expect.any(String),
+      payout: { baseEarned: true },
+    });
+  });
+
+  test('deletes the response from the phone if it could not be sent first', async () => {
+    device.transport.injectFault('POST /photos', failWithTimeout);
+    await setAirplaneMode(services, false);
+    device.transport.clearFaults();
+
+    await services.sync.flushResponseQueue();
+
+    expect(listSyncStates(services)).toEqual([]);
+    expect(device.photoFiles.listFileNames()).toEqual([]);
+  });
+});
