@@ -4,19 +4,28 @@ import { storePhoto } from '../services/photoUpload.js';
 
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 
-async function readPhotoField(request) {
+async function readFirstFile(request) {
+  const limits = { fileSize: MAX_UPLOAD_BYTES, fields: 0 };
   try {
-    const part = await request.file({ limits: { fileSize: MAX_UPLOAD_BYTES, fields: 0 } });
-    const upload = await part?.toBuffer();
-    if (part?.fieldname === 'photo') return upload;
+    // The plugin's own size error is not thrown when the limit falls on a chunk boundary.
+    const part = await request.file({ limits, throwFileSizeLimit: false });
+    const content = await part?.toBuffer();
+    return { fieldName: part?.fieldname, content, isTruncated: part?.file.truncated };
   } catch (error) {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
-      throw new HttpError(413, 'photo_too_large', `photo exceeds ${MAX_UPLOAD_BYTES} bytes`);
-    }
-    // Every other failure is a malformed body, for which the parser has no common code or class.
+    // Every failure is a malformed body, for which the parser has no common code or class.
     throw new HttpError(400, 'invalid_photo', `The multipart body is invalid: ${error.message}`);
   }
-  throw new HttpError(400, 'invalid_photo', 'The multipart body has no file in the field photo');
+}
+
+async function readPhotoField(request) {
+  const { fieldName, content, isTruncated } = await readFirstFile(request);
+  if (fieldName !== 'photo') {
+    throw new HttpError(400, 'invalid_photo', 'The multipart body has no file in the field photo');
+  }
+  if (isTruncated) {
+    throw new HttpError(413, 'photo_too_large', `photo exceeds ${MAX_UPLOAD_BYTES} bytes`);
+  }
+  return content;
 }
 
 export async function postPhoto(request, reply) {
