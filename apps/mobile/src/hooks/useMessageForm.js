@@ -1,10 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useServices } from '../context/ServicesContext';
 import { createMessageSender } from '../services/messageSender';
 import { queryKeys } from '../services/queryKeys';
 import { useParticipant } from './useParticipant';
+import { PICK_PHOTO_MUTATION_KEY } from './usePhotoPicker';
 
 /**
  * The form state of a contact message, with the fields `body`, `photoFileName` and those of
@@ -18,6 +19,7 @@ export function useMessageForm({ defaultValues, postMessage }) {
     defaultValues: { ...defaultValues, body: '', photoFileName: null },
   });
   const photoFileName = useWatch({ control, name: 'photoFileName' });
+  const isPickingPhoto = useIsMutating({ mutationKey: PICK_PHOTO_MUTATION_KEY }) > 0;
 
   // The cleanup runs when the photo is sent, removed or discarded with the screen.
   useEffect(() => {
@@ -40,6 +42,7 @@ export function useMessageForm({ defaultValues, postMessage }) {
     // The server stores no photo after a deletion request.
     canAttachPhoto: !isDeletionRequested,
     isDirty: formState.isDirty,
+    isPickingPhoto,
     isSending: mutation.isPending,
     error: mutation.error,
     result: mutation.data,

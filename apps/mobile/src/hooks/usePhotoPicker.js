@@ -2,6 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDevice } from '../context/ServicesContext';
 
+export const PICK_PHOTO_MUTATION_KEY = ['pickPhoto'];
+
 /** Saves a photo from the camera or the library as a photo file and calls `onPick(fileName)`. */
 export function usePhotoPicker(onPick) {
   const { cameraPermission, imagePicker, photoFiles } = useDevice();
@@ -14,6 +16,7 @@ export function usePhotoPicker(onPick) {
   }
 
   const mutation = useMutation({
+    mutationKey: PICK_PHOTO_MUTATION_KEY,
     async mutationFn(getSourceUri) {
       setIsCameraDenied(false);
       const sourceUri = await getSourceUri();

@@ -2,19 +2,49 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
-import { MIN_CONTROL_SIZE, spacing } from '../../../styles/layout';
+import { MIN_CONTROL_SIZE, radii, spacing } from '../../../styles/layout';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
-import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { AttachmentField } from './AttachmentField';
 import { BodyField } from './MessageFields';
 
-const MAX_INPUT_HEIGHT = 120;
+const MAX_INPUT_HEIGHT = 140;
 
-function CompactComposer({ control, canAttachPhoto, isDirty, isSending, submitMessage }) {
+function SendButton({ isSending, isDisabled, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const style = [styles.sendButton, { backgroundColor: colors.primary }];
+
+  if (isSending) {
+    return (
+      <ActivityIndicator
+        accessible
+        aria-label={t('common.loading')}
+        color={colors.onPrimary}
+        style={style}
+      />
+    );
+  }
+  return (
+    <IconButton
+      icon="send"
+      isDirectional
+      color={colors.onPrimary}
+      accessibilityLabel={t('contact.composer.send')}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={style}
+    />
+  );
+}
+
+/** The reply form of a thread. `form` is the result of `useMessageForm`. */
+export function Composer({ form }) {
+  const { control, isSending } = form;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const hasPhoto = Boolean(useWatch({ control, name: 'photoFileName' }));
 
@@ -26,14 +56,27 @@ function CompactComposer({ control, canAttachPhoto, isDirty, isSending, submitMe
 
   function handleSend() {
     setIsPickerOpen(false);
-    submitMessage();
+    form.submitMessage();
   }
+
+  const bodyField = (
+    <BodyField
+      control={control}
+      isLabelHidden
+      placeholder={t('contact.composer.body')}
+      readOnly={isSending}
+      onFocus={() => setIsPickerOpen(false)}
+      containerStyle={!isLargeText && styles.fieldInRow}
+      style={styles.input}
+    />
+  );
 
   return (
     <>
       {(isPickerOpen || hasPhoto) && <AttachmentField control={control} isDisabled={isSending} />}
+      {isLargeText && bodyField}
       <View style={styles.row}>
-        {canAttachPhoto && (
+        {form.canAttachPhoto && (
           <IconButton
             icon="camera-outline"
             color={colors.accent}
@@ -44,62 +87,25 @@ function CompactComposer({ control, canAttachPhoto, isDirty, isSending, submitMe
             style={{ backgroundColor: colors.card }}
           />
         )}
-        <BodyField
-          control={control}
-          isLabelHidden
-          placeholder={t('contact.composer.body')}
-          readOnly={isSending}
-          onFocus={() => setIsPickerOpen(false)}
-          containerStyle={styles.field}
-          style={styles.input}
+        {!isLargeText && bodyField}
+        <SendButton
+          isSending={isSending}
+          isDisabled={!form.isDirty || form.isPickingPhoto}
+          onPress={handleSend}
         />
-        {isSending ? (
-          <ActivityIndicator
-            accessible
-            aria-label={t('common.loading')}
-            color={colors.accent}
-            style={styles.indicator}
-          />
-        ) : (
-          <IconButton
-            icon="send"
-            isDirectional
-            color={colors.onPrimary}
-            accessibilityLabel={t('contact.composer.send')}
-            isDisabled={!isDirty}
-            onPress={handleSend}
-            style={{ backgroundColor: colors.primary }}
-          />
-        )}
       </View>
-    </>
-  );
-}
-
-/** The reply form of a thread. `form` is the result of `useMessageForm`. */
-export function Composer({ form }) {
-  const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
-
-  if (!isLargeText) return <CompactComposer {...form} />;
-  return (
-    <>
-      <BodyField control={form.control} readOnly={form.isSending} />
-      {form.canAttachPhoto && (
-        <AttachmentField control={form.control} isDisabled={form.isSending} />
-      )}
-      <Button
-        label={t('contact.composer.send')}
-        isLoading={form.isSending}
-        onPress={form.submitMessage}
-      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  field: { flex: 1 },
+  fieldInRow: { flex: 1 },
   input: { minHeight: MIN_CONTROL_SIZE, maxHeight: MAX_INPUT_HEIGHT },
-  indicator: { width: MIN_CONTROL_SIZE, height: MIN_CONTROL_SIZE },
+  sendButton: {
+    width: MIN_CONTROL_SIZE,
+    height: MIN_CONTROL_SIZE,
+    marginStart: 'auto',
+    borderRadius: radii.round,
+  },
 });

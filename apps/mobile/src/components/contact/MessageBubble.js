@@ -5,6 +5,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
+import { MessageText } from './MessageText';
 import { RemotePhoto } from './RemotePhoto';
 
 const MIN_PHOTO_WIDTH = 232;
@@ -37,9 +38,9 @@ export function MessageBubble({ message, onOpenPhoto }) {
           />
         )}
         {Boolean(body) && (
-          <AppText selectable tone={isOutgoing ? 'onPrimary' : 'primary'} style={styles.body}>
+          <MessageText selectable tone={isOutgoing ? 'onPrimary' : 'primary'} style={styles.body}>
             {body}
-          </AppText>
+          </MessageText>
         )}
       </View>
       <AppText variant="caption" tone="secondary" style={styles.caption}>
@@ -67,7 +68,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card - spacing.xs,
     overflow: 'hidden',
   },
-  // A message may be in a language other than the app's.
-  body: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, writingDirection: 'auto' },
+  body: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   caption: { paddingHorizontal: spacing.xs },
 });

@@ -9,6 +9,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
 import { Touchable } from '../common/Touchable';
+import { MessageText } from './MessageText';
 
 const MAX_EXCERPT_LENGTH = 70;
 
@@ -29,10 +30,10 @@ export function ThreadRow({ thread, onPress }) {
     <Touchable onPress={onPress} style={[cardStyle, styles.row]}>
       {!isLargeText && <IconCircle name={thread.unread ? 'mail-unread' : 'chatbubble-outline'} />}
       <View style={styles.texts}>
-        <AppText isBold>{thread.subject}</AppText>
-        <AppText variant="label" tone={thread.unread ? 'primary' : 'secondary'}>
+        <MessageText isBold>{thread.subject}</MessageText>
+        <MessageText variant="label" tone={thread.unread ? 'primary' : 'secondary'}>
           {getExcerpt(thread.lastMessageBody) || t('contact.list.photoOnly')}
-        </AppText>
+        </MessageText>
         <View style={styles.details}>
           {thread.unread && (
             <View style={[styles.badge, { backgroundColor: colors.accent }]}>

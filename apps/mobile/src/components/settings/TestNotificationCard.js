@@ -12,9 +12,10 @@ import { TitledCard } from '../common/TitledCard';
 export function TestNotificationCard() {
   const { t } = useTranslation();
   const { notifications } = useServices();
-  const permissions = usePermissions();
+  const canNotify = usePermissions().notifications === 'granted';
   const mutation = useMutation({ mutationFn: () => notifications.sendTestNotification() });
-  const scheduledMessage = mutation.isSuccess ? t('settings.notifications.testScheduled') : null;
+  const scheduledMessage =
+    canNotify && mutation.isSuccess ? t('settings.notifications.testScheduled') : null;
   useAnnouncement(scheduledMessage);
 
   return (
@@ -22,7 +23,7 @@ export function TestNotificationCard() {
       <AppText tone="secondary">{t('settings.notifications.testBody')}</AppText>
       <Button
         label={t('settings.notifications.sendTest')}
-        isDisabled={permissions.notifications !== 'granted'}
+        isDisabled={!canNotify}
         onPress={mutation.mutate}
       />
       {scheduledMessage && <Notice icon="time" body={scheduledMessage} />}

@@ -1,43 +1,38 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OUTLINE_WIDTH, radii, spacing } from '../../../styles/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { formatMeanRating } from '../../utils/ratingScore';
+import { LabelledScale } from '../questionnaire/LabelledScale';
 import { LabelledValue } from './LabelledValue';
 
 const MARKER_SIZE = 22;
 const TRACK_HEIGHT = 10;
 
-/** Marks `meanRating` on a horizontal scale from 0 to 1. A null value has no marker. */
-export function MeanRating({ label, meanRating, children }) {
+/** Marks `meanRating`, from 0 to 1, on the labelled `scale`. */
+export function MeanRating({ label, scale, meanRating }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const markerColors = { backgroundColor: colors.primary, borderColor: colors.accent };
 
   return (
-    <View style={styles.container}>
+    <View style={{ gap: isLargeText ? spacing.xl : spacing.xs }}>
       <LabelledValue label={label} value={formatMeanRating(t, meanRating)} />
-      <View aria-hidden style={[styles.track, { backgroundColor: colors.track }]}>
-        <View style={[styles.midpoint, { backgroundColor: colors.card }]} />
-        {meanRating !== null && (
-          <>
-            <View style={{ flexGrow: meanRating }} />
-            <View
-              style={[
-                styles.marker,
-                { backgroundColor: colors.primary, borderColor: colors.accent },
-              ]}
-            />
-            <View style={{ flexGrow: 1 - meanRating }} />
-          </>
-        )}
-      </View>
-      {children}
+      <LabelledScale scale={scale}>
+        <View style={[styles.track, { backgroundColor: colors.track }]}>
+          <View style={[styles.midpoint, { backgroundColor: colors.card }]} />
+          <View style={{ flexGrow: meanRating }} />
+          <View style={[styles.marker, markerColors]} />
+          <View style={{ flexGrow: 1 - meanRating }} />
+        </View>
+      </LabelledScale>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.xs },
   track: {
     flexDirection: 'row',
     alignItems: 'center',

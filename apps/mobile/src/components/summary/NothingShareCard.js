@@ -68,10 +68,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    rowGap: spacing.sm,
+    rowGap: spacing.xs,
   },
   // Ten cells fit in a row.
-  cell: { width: '9.5%', paddingHorizontal: 1 },
+  cell: { width: '9.2%', paddingHorizontal: 1 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.base, rowGap: spacing.sm },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
   legendLabel: { flexShrink: 1 },

@@ -8,15 +8,16 @@ import { Icon } from '../common/Icon';
 import { LabelledValue } from './LabelledValue';
 
 const BAR_HEIGHT = 10;
+const MAX_BAR_COUNT = 6;
 
-/** Draws `items`, each `{ label, icon, count }`, as bars relative to the highest count. */
+/** Draws the top `items`, which are `{ label, icon, count }` in descending order of `count`. */
 export function RankedBars({ items }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const maxCount = Math.max(...items.map(item => item.count));
+  const maxCount = items[0].count;
 
-  return items.map(({ label, icon, count }) => (
+  return items.slice(0, MAX_BAR_COUNT).map(({ label, icon, count }) => (
     <View key={label} style={styles.row}>
       {!isLargeText && (
         <View style={[styles.iconTile, { backgroundColor: colors.accentSurface }]}>

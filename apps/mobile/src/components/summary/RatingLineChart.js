@@ -12,7 +12,7 @@ const TOP = POINT_RADIUS + OUTLINE_WIDTH;
 const BOTTOM = HEIGHT - TOP;
 const MIDDLE = HEIGHT / 2;
 
-/** Plots `values` on a fixed axis from 0 to 1. It is decorative: the caller renders the values. */
+/** Plots `values` on a fixed axis from 0 to 1. A null value leaves a gap. */
 export function RatingLineChart({ values }) {
   const { colors } = useTheme();
   const direction = useDirection();
@@ -20,7 +20,7 @@ export function RatingLineChart({ values }) {
   const segments = listLineSegments(values, { width, top: TOP, bottom: BOTTOM, direction });
 
   return (
-    <View aria-hidden onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+    <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       <Svg width={width} height={HEIGHT}>
         <Defs>
           <LinearGradient id="area" x1={0} y1={0} x2={0} y2={1}>
@@ -36,7 +36,10 @@ export function RatingLineChart({ values }) {
             <Path d={buildAreaPath(points, BOTTOM)} fill="url(#area)" stroke="none" />
             <Path d={buildLinePath(points)} fill="none" />
             {points.map(({ x, y }, pointIndex) => (
-              <Circle key={pointIndex} cx={x} cy={y} r={POINT_RADIUS} fill={colors.primary} />
+              <G key={pointIndex}>
+                <Line x1={x} x2={x} y1={y} y2={BOTTOM} stroke={colors.primary} strokeWidth={1} />
+                <Circle cx={x} cy={y} r={POINT_RADIUS} fill={colors.primary} />
+              </G>
             ))}
           </G>
         ))}

@@ -1,21 +1,16 @@
 import { StyleSheet, View } from 'react-native';
+import { palettes } from '../../../styles/colors';
 import { radii } from '../../../styles/layout';
-import { useTheme } from '../../hooks/useTheme';
 import { ScentLines } from './ScentLines';
 
-/** One response on the primary gradient: filled for a smell, hollow for a "nothing" report. */
-export function ResponseDot({ isSmell, width }) {
-  const { colors } = useTheme();
+// The primary gradient behind the dot is the same in both color schemes.
+const { accent, card } = palettes.light;
 
+/** One response: filled for a smell, hollow for a "nothing" report. */
+export function ResponseDot({ isSmell, width }) {
   return (
-    <View
-      style={[
-        styles.dot,
-        { width, borderColor: colors.onPrimary },
-        isSmell && { backgroundColor: colors.onPrimary },
-      ]}
-    >
-      {isSmell && <ScentLines size="70%" color={colors.primary} />}
+    <View style={[styles.dot, isSmell ? styles.filled : styles.hollow, { width }]}>
+      {isSmell && <ScentLines size="64%" color={accent} />}
     </View>
   );
 }
@@ -25,7 +20,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     aspectRatio: 1,
-    borderWidth: 1.5,
     borderRadius: radii.round,
   },
+  filled: { backgroundColor: card },
+  hollow: { borderWidth: 1.5, borderColor: accent },
 });

@@ -8,7 +8,6 @@ import { PLACE_ICONS } from '../questionnaire/placeIcons';
 import { MeanRating } from './MeanRating';
 import { NothingShareCard } from './NothingShareCard';
 import { RankedBars } from './RankedBars';
-import { ScaleEndLabels } from './ScaleEndLabels';
 import { TimeOfDayChart } from './TimeOfDayChart';
 
 const BRAND_MARK_SIZE = 56;
@@ -38,12 +37,16 @@ function SmellCards({ summary }) {
   return (
     <>
       <TitledCard title={t('summary.meansTitle')}>
-        <MeanRating label={t('scales.pleasantness.name')} meanRating={summary.meanPleasantness}>
-          <ScaleEndLabels scale="pleasantness" />
-        </MeanRating>
-        <MeanRating label={t('scales.intensity.name')} meanRating={summary.meanIntensity}>
-          <ScaleEndLabels scale="intensity" />
-        </MeanRating>
+        <MeanRating
+          label={t('scales.pleasantness.name')}
+          scale="pleasantness"
+          meanRating={summary.meanPleasantness}
+        />
+        <MeanRating
+          label={t('scales.intensity.name')}
+          scale="intensity"
+          meanRating={summary.meanIntensity}
+        />
       </TitledCard>
       <TitledCard title={t('summary.categoriesTitle')}>
         {categoryItems.length > 0 ? (

@@ -7,9 +7,8 @@ import { useTheme } from '../../hooks/useTheme';
 import { formatMeanRating, getRatingScore } from '../../utils/ratingScore';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { MeanRating } from './MeanRating';
+import { LabelledValue } from './LabelledValue';
 import { RatingLineChart } from './RatingLineChart';
-import { ScaleEndLabels } from './ScaleEndLabels';
 
 const TIME_OF_DAY_ICONS = {
   morning: 'partly-sunny-outline',
@@ -49,45 +48,62 @@ function ColumnLabel({ timeOfDay, meanPleasantness }) {
   );
 }
 
-/** Mean pleasantness by time of day. Large text does not fit four columns, so it gets rows. */
+/** Large text does not fit four columns, so only the icons stay under the chart. */
+function StackedLabels({ entries }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <>
+      <View style={styles.columns}>
+        {entries.map(({ timeOfDay }) => (
+          <Icon key={timeOfDay} name={TIME_OF_DAY_ICONS[timeOfDay]} color={colors.accent} />
+        ))}
+      </View>
+      {entries.map(({ timeOfDay, meanPleasantness }) => (
+        <LabelledValue
+          key={timeOfDay}
+          label={t(`summary.timesOfDay.${timeOfDay}`)}
+          value={formatMeanRating(t, meanPleasantness)}
+        />
+      ))}
+    </>
+  );
+}
+
 export function TimeOfDayChart({ entries }) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
 
-  if (isLargeText) {
-    return (
-      <>
-        {entries.map(({ timeOfDay, meanPleasantness }) => (
-          <MeanRating
-            key={timeOfDay}
-            label={t(`summary.timesOfDay.${timeOfDay}`)}
-            meanRating={meanPleasantness}
-          />
-        ))}
-        <ScaleEndLabels scale="pleasantness" />
-      </>
-    );
-  }
-
   return (
-    <View>
-      <AppText aria-hidden variant="caption" tone="secondary">
-        {t('scales.pleasantness.high')}
-      </AppText>
-      <RatingLineChart values={entries.map(entry => entry.meanPleasantness)} />
-      <AppText aria-hidden variant="caption" tone="secondary">
-        {t('scales.pleasantness.low')}
-      </AppText>
-      <View style={styles.columns}>
-        {entries.map(({ timeOfDay, meanPleasantness }) => (
-          <ColumnLabel key={timeOfDay} timeOfDay={timeOfDay} meanPleasantness={meanPleasantness} />
-        ))}
+    <>
+      <View aria-hidden>
+        <AppText variant="caption" tone="secondary">
+          {t('scales.pleasantness.high')}
+        </AppText>
+        <RatingLineChart values={entries.map(entry => entry.meanPleasantness)} />
+        <AppText variant="caption" tone="secondary">
+          {t('scales.pleasantness.low')}
+        </AppText>
       </View>
-    </View>
+      {isLargeText ? (
+        <StackedLabels entries={entries} />
+      ) : (
+        <View style={styles.columns}>
+          {entries.map(({ timeOfDay, meanPleasantness }) => (
+            <ColumnLabel
+              key={timeOfDay}
+              timeOfDay={timeOfDay}
+              meanPleasantness={meanPleasantness}
+            />
+          ))}
+        </View>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', marginTop: spacing.base },
+  columns: { flexDirection: 'row', justifyContent: 'space-around' },
   column: { flex: 1, alignItems: 'center', gap: spacing.xs },
 });

@@ -32,6 +32,7 @@ export function NewThreadScreen({ navigation }) {
             {form.error && <SendErrorNotice error={form.error} />}
             <Button
               label={t('contact.composer.send')}
+              isDisabled={form.isPickingPhoto}
               isLoading={isSending}
               onPress={form.submitMessage}
             />

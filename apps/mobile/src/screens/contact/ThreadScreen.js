@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/common/AppText';
 import { DiscardChangesDialog } from '../../components/common/DiscardChangesDialog';
 import { ErrorNotice } from '../../components/common/ErrorNotice';
 import { LoadingView } from '../../components/common/LoadingView';
@@ -8,19 +7,20 @@ import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { Screen } from '../../components/common/Screen';
 import { Composer } from '../../components/contact/Composer';
 import { MessageBubble } from '../../components/contact/MessageBubble';
+import { MessageText } from '../../components/contact/MessageText';
 import { SendErrorNotice } from '../../components/contact/SendErrorNotice';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMessageForm } from '../../hooks/useMessageForm';
 import { useThread } from '../../hooks/useThread';
 
 /** Shows only the most specific of the connection problems. */
 function ConnectionNotice({ sendError, messagesQuery }) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
 
   if (sendError) return <SendErrorNotice error={sendError} />;
-  if (messagesQuery.error) {
-    return <ErrorNotice error={messagesQuery.error} onRetry={messagesQuery.refetch} />;
-  }
-  return <OfflineBanner body={t('contact.offline')} />;
+  if (isOffline && messagesQuery.data) return <OfflineBanner body={t('contact.offline')} />;
+  return <ErrorNotice error={messagesQuery.error} onRetry={messagesQuery.refetch} />;
 }
 
 export function ThreadScreen({ navigation, route }) {
@@ -44,9 +44,9 @@ export function ThreadScreen({ navigation, route }) {
         }}
       >
         {thread && (
-          <AppText role="heading" variant="heading">
+          <MessageText role="heading" variant="heading">
             {thread.subject}
-          </AppText>
+          </MessageText>
         )}
         {messagesQuery.isPending && <LoadingView />}
         {messagesQuery.data?.map(message => (

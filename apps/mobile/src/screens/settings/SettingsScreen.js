@@ -18,6 +18,7 @@ export function SettingsScreen({ navigation }) {
   const participant = useParticipant();
   const notificationState = getNotificationState(usePermissions());
   const isActive = participant.status === 'active';
+  const isEmailMissing = participant.paymentChoice === 'giftcard' && !participant.payoutEmail;
 
   return (
     <Screen>
@@ -50,7 +51,11 @@ export function SettingsScreen({ navigation }) {
         <ListRow
           icon="gift-outline"
           title={t('navigation.paymentSettings')}
-          value={t(`settings.payment.choices.${participant.paymentChoice}`)}
+          value={
+            isEmailMissing
+              ? t('settings.payment.emailMissing')
+              : t(`settings.payment.choices.${participant.paymentChoice}`)
+          }
           onPress={() => navigation.navigate('PaymentSettings')}
         />
         <ListRow
