@@ -1,7 +1,7 @@
 import { SelectField } from './SelectField';
 
 const FIELDS = [
-  { name: 'platform', label: 'Platform', options: ['ios', 'android'] },
+  { name: 'os', label: 'Platform', options: ['ios', 'android'] },
   { name: 'screen', label: 'Screen', options: ['regular', 'small'] },
   { name: 'fontScale', label: 'Font scale', options: ['1', '1.3', '2', '3.5'] },
   { name: 'camera', label: 'Camera', options: ['sample', 'webcam'] },

@@ -1,6 +1,7 @@
 const DEFAULT_PARAMETERS = {
   apiUrl: 'http://localhost:3000',
-  platform: 'ios',
+  // Metro reserves the parameter name `platform`.
+  os: 'ios',
   fontScale: '1',
   camera: 'sample',
   insetTop: '0',
@@ -15,7 +16,7 @@ export function readUrlOptions() {
   const parameters = readUrlParameters();
   return {
     apiUrl: parameters.apiUrl,
-    platform: parameters.platform,
+    platform: parameters.os,
     language: parameters.language ?? new Intl.Locale(navigator.language).language,
     fontScale: Number(parameters.fontScale),
     insets: { top: Number(parameters.insetTop), bottom: Number(parameters.insetBottom) },

@@ -1,0 +1,10 @@
+import { AppState } from 'react-native';
+
+export const appState = {
+  getIsActive: () => AppState.currentState === 'active',
+
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', state => listener(state === 'active'));
+    return () => subscription.remove();
+  },
+};
