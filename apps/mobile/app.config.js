@@ -43,13 +43,13 @@ module.exports = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
       'com.google.android.gms.permission.AD_ID',
     ],
   },
 
   plugins: [
+    './config/withLegacyStoragePermission',
     'expo-background-task',
     [
       'expo-camera',

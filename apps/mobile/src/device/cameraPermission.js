@@ -2,8 +2,10 @@ import { Camera } from 'expo-camera';
 
 export const cameraPermission = {
   async get() {
-    const { status } = await Camera.getCameraPermissionsAsync();
-    return status;
+    // Once Android's "Only this time" has lapsed the status is 'denied', but a request still works.
+    const { granted, canAskAgain } = await Camera.getCameraPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'undetermined' : 'denied';
   },
 
   async request() {

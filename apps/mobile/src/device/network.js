@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { createStore } from 'zustand/vanilla';
 
 const HEALTHY_STATUS = 204;
+const ONLINE_PROBE_INTERVAL_MS = 60_000;
 
 /** Tracks whether the API is reachable: true, false, or null while that is unknown. */
 export function createNetwork(apiUrl) {
@@ -10,6 +11,7 @@ export function createNetwork(apiUrl) {
   // `configure` discards NetInfo's listeners, so it comes first.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
+    reachabilityLongTimeout: ONLINE_PROBE_INTERVAL_MS,
     useNativeReachability: false,
     // On Android each system event still carries the system's own verdict, which is false wherever
     // Google's probe is blocked, and NetInfo emits no correction while this result is unchanged.

@@ -33,7 +33,8 @@ export function createPushChannel({ url, getAccessToken, WebSocket = globalThis.
   function closeSocket() {
     clearTimeout(timer);
     if (!socket) return;
-    socket.onopen = null;
+    // Android ignores `close()` on a socket that is still connecting.
+    socket.onopen = event => event.target.close();
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();
