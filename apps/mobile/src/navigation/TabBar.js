@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/layout';
 import { useTheme } from '../hooks/useTheme';
 import { TabBarItem } from './TabBarItem';
 
 const ICONS_BY_ROUTE_NAME = { Home: 'home', Contact: 'chatbubbles', Settings: 'settings' };
+
+// Only `tabbar` maps to a VoiceOver trait, and Android does not accept that role.
+const ROLE_PROPS = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 /** Replaces the default tab bar, whose fixed height clips large labels. */
 export function TabBar({ state, descriptors, navigation, insets }) {
@@ -11,7 +14,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
   return (
     <View
-      role="tablist"
+      {...ROLE_PROPS}
       style={[
         styles.bar,
         { backgroundColor: colors.card, borderColor: colors.divider, paddingBottom: insets.bottom },

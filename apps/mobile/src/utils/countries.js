@@ -2,17 +2,8 @@ import { DEFAULT_LANGUAGE, extractDigits } from '@nosenote/domain';
 import { getCountries, getCountryCallingCode } from 'libphonenumber-js/min';
 import { listCountryNames } from './countryNames';
 
-const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.codePointAt(0);
-
 // Letters that are typed interchangeably but have no common Unicode decomposition.
 const LETTER_EQUIVALENTS = { ı: 'i', ß: 'ss', ة: 'ه', ى: 'ي' };
-
-function getFlagEmoji(countryCode) {
-  const codePoints = [...countryCode].map(
-    letter => letter.codePointAt(0) + REGIONAL_INDICATOR_OFFSET
-  );
-  return String.fromCodePoint(...codePoints);
-}
 
 /** Removes case, accents, spaces and punctuation. */
 function normalizeSearchText(text) {
@@ -26,7 +17,6 @@ export function getCountry(countryCode, language) {
   return {
     countryCode,
     name: names[0],
-    flag: getFlagEmoji(countryCode),
     callingCode: getCountryCallingCode(countryCode),
     searchTerms: [...names, ...englishNames].map(normalizeSearchText),
   };

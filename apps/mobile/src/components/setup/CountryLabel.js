@@ -9,11 +9,6 @@ export function CountryLabel({ country }) {
 
   return (
     <View style={[styles.fill, !isLargeText && styles.row]}>
-      {!isLargeText && (
-        <AppText aria-hidden variant="subheading" isBold={false}>
-          {country.flag}
-        </AppText>
-      )}
       <AppText style={!isLargeText && styles.fill}>{country.name}</AppText>
       <AppText tone="secondary" isLeftToRight>
         {callingPrefix}

@@ -1,5 +1,6 @@
 import { extractDigits, SIGN_IN_CODE_LENGTH } from '@nosenote/domain';
 import { useMutation } from '@tanstack/react-query';
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/min';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,12 @@ import { usePreferences } from '../../hooks/usePreferences';
 import { isolateLeftToRight } from '../../utils/bidi';
 import { getErrorMessage } from '../../utils/errorMessage';
 
+const NO_BREAK_SPACE = '\u00a0';
+
+function formatPhoneNumber(phoneE164) {
+  return isolateLeftToRight(formatIncompletePhoneNumber(phoneE164).replaceAll(' ', NO_BREAK_SPACE));
+}
+
 function getVerificationMessage(t, error) {
   if (!error || error.code === 'device_change') return null;
   if (error.code === 'too_many_requests') return t('setup.code.tooManyAttempts');
@@ -28,6 +35,7 @@ export function CodeEntryScreen() {
   // A successful verification clears pendingSignIn while this screen is still mounted.
   const [codeRequest] = useState(usePreferences().pendingSignIn);
   const { phoneE164, isReturning } = codeRequest;
+  const phoneNumber = formatPhoneNumber(phoneE164);
   const bodyKey = isReturning ? 'setup.code.returningBody' : 'setup.code.body';
 
   const verification = useMutation({ mutationFn: session.verifyCode });
@@ -66,10 +74,7 @@ export function CodeEntryScreen() {
         />
       }
     >
-      <SetupIntro
-        title={t('setup.code.title')}
-        body={t(bodyKey, { phoneNumber: isolateLeftToRight(phoneE164) })}
-      />
+      <SetupIntro title={t('setup.code.title')} body={t(bodyKey, { phoneNumber })} />
       <TextField
         ref={field.ref}
         label={t('setup.code.label')}

@@ -15,6 +15,7 @@ import { useSession } from '../../hooks/useSession';
 import { useSetupNavigationState } from '../../hooks/useSetupNavigationState';
 
 const BRAND_MARK_SIZE = 88;
+const TAGLINE_MAX_WIDTH = 280;
 
 export function LanguageScreen({ navigation }) {
   const { t } = useTranslation();
@@ -50,7 +51,7 @@ export function LanguageScreen({ navigation }) {
         <AppText role="heading" variant="title" isCentered style={styles.title}>
           {t('setup.language.title')}
         </AppText>
-        <AppText tone="secondary" isCentered>
+        <AppText tone="secondary" isCentered style={styles.tagline}>
           {t('setup.language.body')}
         </AppText>
       </View>
@@ -74,5 +75,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   title: { marginTop: spacing.sm },
+  tagline: { maxWidth: TAGLINE_MAX_WIDTH },
   languages: { gap: spacing.sm },
 });

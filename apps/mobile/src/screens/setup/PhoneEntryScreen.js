@@ -16,6 +16,9 @@ import { usePreferences } from '../../hooks/usePreferences';
 import { useResendDelaySeconds } from '../../hooks/useResendDelaySeconds';
 import { isolateLeftToRight } from '../../utils/bidi';
 
+// A single-line input cannot wrap, and the whole number must stay visible on a narrow screen.
+const MAX_NUMBER_FONT_SCALE = 2;
+
 function getDeviceCountryCode(device) {
   const regionCode = device.getRegionCode();
   return isSupportedCountry(regionCode) ? regionCode : undefined;
@@ -44,6 +47,11 @@ export function PhoneEntryScreen({ navigation, route }) {
   const phoneE164 = parsePhoneNumber(field.value, countryCode)?.phoneE164;
 
   const codeRequest = useMutation({ mutationFn: session.requestCode });
+
+  function openCountryList() {
+    codeRequest.reset();
+    navigation.navigate('CountryList', { countryCode });
+  }
 
   function openCodeEntry() {
     navigation.navigate('CodeEntry');
@@ -89,10 +97,7 @@ export function PhoneEntryScreen({ navigation, route }) {
     <Screen footer={footer}>
       <SignOutNotice />
       <SetupIntro title={t('setup.phone.title')} body={t('setup.phone.body')} />
-      <CountryField
-        countryCode={countryCode}
-        onPress={() => navigation.navigate('CountryList', { countryCode })}
-      />
+      <CountryField countryCode={countryCode} onPress={openCountryList} />
       <TextField
         ref={field.ref}
         label={t('setup.phone.numberLabel')}
@@ -103,6 +108,7 @@ export function PhoneEntryScreen({ navigation, route }) {
         error={fieldState.error?.message}
         value={field.value}
         isLeftToRight
+        maxFontScale={MAX_NUMBER_FONT_SCALE}
         inputMode="tel"
         autoComplete="tel"
         onChangeText={handleChangeText}
