@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import {
   fetchReviewPage,
@@ -16,12 +15,12 @@ const THUMBNAIL_RESIZE_OPTIONS = {
   withoutEnlargement: true,
 };
 
-async function openPhotoInScope({ scope, params, server }) {
+async function readPhotoInScope({ scope, params, server }) {
   const { db, photoStorage } = server.context;
   const photo = await findPhotoInScope(db, scope, params.photoKey);
-  const stream = photo && (await photoStorage.openPhoto(photo.photoKey));
-  if (!stream) throw new NotFoundError('Photo', params.photoKey);
-  return stream;
+  const jpeg = photo && (await photoStorage.readPhoto(photo.photoKey));
+  if (!jpeg) throw new NotFoundError('Photo', params.photoKey);
+  return jpeg;
 }
 
 export async function getPhotos(request) {
@@ -31,12 +30,12 @@ export async function getPhotos(request) {
 }
 
 export async function getFullPhoto(request, reply) {
-  return reply.type('image/jpeg').send(await openPhotoInScope(request));
+  return reply.type('image/jpeg').send(await readPhotoInScope(request));
 }
 
 /** Thumbnails are not stored, so deleting a photo never leaves a copy behind. */
 export async function getThumbnail(request, reply) {
-  const jpeg = await buffer(await openPhotoInScope(request));
+  const jpeg = await readPhotoInScope(request);
   const thumbnail = await sharp(jpeg).resize(THUMBNAIL_RESIZE_OPTIONS).toBuffer();
   return reply.type('image/jpeg').send(thumbnail);
 }
