@@ -1,5 +1,5 @@
 import { isSupportedCountry } from '@nosenote/domain';
-import { upsertCountry } from '../db/countryManagement.js';
+import { upsertCountry } from '../db/countries.js';
 import { HttpError } from '../httpError.js';
 import { recordAuditEvent } from './audit.js';
 

@@ -1,4 +1,4 @@
-import { listCountries } from '../../db/countryManagement.js';
+import { listCountries } from '../../db/countries.js';
 import { saveCountry } from '../../services/countries.js';
 
 export async function getCountries(request) {
