@@ -18,7 +18,3 @@ export function deleteTeamSession(db, tokenHash) {
 export function deleteTeamMemberSessions(db, teamMemberId, keptTokenHash = null) {
   return db('teamSessions').where({ teamMemberId }).whereNot({ tokenHash: keptTokenHash }).delete();
 }
-
-export function deleteExpiredTeamSessions(db, now) {
-  return db('teamSessions').where('expiresAt', '<=', now).delete();
-}

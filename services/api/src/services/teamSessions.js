@@ -1,7 +1,7 @@
 import { parseEmailAddress } from '@nosenote/domain';
 import { addSeconds } from 'date-fns/addSeconds';
 import { findActiveTeamMember } from '../db/teamMembers.js';
-import { deleteExpiredTeamSessions, insertTeamSession } from '../db/teamSessions.js';
+import { insertTeamSession } from '../db/teamSessions.js';
 import { HttpError } from '../httpError.js';
 import { recordAuditEvent } from './audit.js';
 import { verifyPassword } from './passwords.js';
@@ -29,14 +29,12 @@ export async function createTeamSession(context, credentials) {
     throw new HttpError(401, 'invalid_credentials', 'email and password match no active member');
   }
 
-  const now = clock.getNow();
   const sessionToken = createRandomToken();
-  await deleteExpiredTeamSessions(db, now);
   await db.transaction(async trx => {
     await insertTeamSession(trx, {
       tokenHash: hashRandomToken(sessionToken),
       teamMemberId: teamMember.id,
-      expiresAt: addSeconds(now, TEAM_SESSION_LIFETIME_SECONDS),
+      expiresAt: addSeconds(clock.getNow(), TEAM_SESSION_LIFETIME_SECONDS),
     });
     await recordAuditEvent({ db: trx, clock }, teamMember, { action: 'signed_in' });
   });
