@@ -1,5 +1,6 @@
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
+import { TEAM_SESSION_COOKIE } from '../middleware/teamAuth.js';
 
 const DESCRIPTION = `An error is \`{ code, message }\`. Besides the listed errors, any call can return 400
 \`validation_failed\` or 429 \`too_many_requests\` with a Retry-After header, and a participant's
@@ -11,7 +12,12 @@ export async function registerOpenApi(app, version) {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Nosenote API', version, description: DESCRIPTION },
-      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        securitySchemes: {
+          accessToken: { type: 'http', scheme: 'bearer' },
+          teamSession: { type: 'apiKey', in: 'cookie', name: TEAM_SESSION_COOKIE },
+        },
+      },
     },
   });
   await app.register(swaggerUi, { routePrefix: '/docs', theme: { title: 'Nosenote API' } });
