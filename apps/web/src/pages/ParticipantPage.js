@@ -51,10 +51,10 @@ export function ParticipantPage() {
                   deviceReport={deviceReport}
                   problems={participant.deliveryProblems}
                 />
-                <PayoutCard participant={participant} giftCards={giftCards} />
               </div>
               <PromptGridCard prompts={prompts} />
             </div>
+            <PayoutCard participant={participant} giftCards={giftCards} />
             {threads.length > 0 && (
               <Card title="Threads">
                 <ThreadList threads={threads} />

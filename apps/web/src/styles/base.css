@@ -121,6 +121,10 @@ svg {
   gap: 16px;
 }
 
+.columns > .stack > :last-child {
+  flex: 1;
+}
+
 .plain-list {
   padding: 0;
   list-style: none;

@@ -23,8 +23,18 @@
   font-size: var(--font-body);
 }
 
+select.field-control {
+  padding-right: 36px;
+  background: var(--color-card) url('../assets/chevron.svg') no-repeat right 12px center / 16px;
+  appearance: none;
+}
+
 textarea.field-control {
   resize: vertical;
+}
+
+.field-control::placeholder {
+  color: var(--color-text-secondary);
 }
 
 .field-control:focus-visible {

@@ -73,6 +73,7 @@
 }
 
 .page-header {
+  row-gap: 16px;
   margin-bottom: 8px;
 }
 

@@ -112,3 +112,14 @@
   display: grid;
   gap: 4px;
 }
+
+@media (max-width: 639px) {
+  .prompt-grid th:first-child {
+    width: 44px;
+  }
+
+  .prompt-grid th span {
+    display: block;
+    margin: 0;
+  }
+}

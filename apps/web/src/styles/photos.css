@@ -28,7 +28,7 @@ dialog.photo-dialog {
 
 .photo-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(max(144px, 22%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(max(140px, 22%), 1fr));
   gap: 8px 16px;
 }
 

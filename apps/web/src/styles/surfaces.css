@@ -102,7 +102,7 @@
 
 .detail-list {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(148px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(max(128px, 20%), 1fr));
   gap: 16px;
 }
 

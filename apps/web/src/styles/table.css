@@ -81,7 +81,11 @@
     display: grid;
     grid-template-columns: repeat(2, minmax(0, 1fr));
     gap: 8px 16px;
-    padding: 12px 0;
+  }
+
+  .data-table tr + tr {
+    margin-top: 12px;
+    padding-top: 12px;
     border-top: 1px solid var(--color-divider);
   }
 

@@ -12,12 +12,18 @@ export function Dialog({ title, className = '', onCancel, children }) {
     return () => dialog.close();
   }, []);
 
+  // React propagates `cancel` to an enclosing dialog, which must stay open.
+  function handleCancel(event) {
+    event.stopPropagation();
+    onCancel(event);
+  }
+
   return (
     <dialog
       ref={dialogRef}
       className={`card ${className}`}
       aria-labelledby={titleId}
-      onCancel={onCancel}
+      onCancel={handleCancel}
     >
       <div className="stack">
         <h2 id={titleId}>{title}</h2>

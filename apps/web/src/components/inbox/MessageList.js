@@ -1,5 +1,5 @@
 import { formatDateTime } from '../../utils/formatters.js';
-import { PhotoThumbnail } from '../common/PhotoThumbnail.js';
+import { PhotoThumbnail } from '../photos/PhotoThumbnail.js';
 
 function Message({ message, language }) {
   const isFromParticipant = message.author === 'participant';

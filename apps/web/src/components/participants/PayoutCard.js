@@ -16,9 +16,10 @@ export function PayoutCard({ participant, giftCards }) {
     Base: formatAward(payout.baseAmount, payout.currency, payout.baseEarned),
     Bonus: formatAward(payout.bonusAmount, payout.currency, payout.bonusEarned),
     Choice: participant.paymentChoice === 'donate' ? 'Donation' : 'Gift card',
+    'Email address': payoutEmail,
   };
   return (
-    <Card title="Payout" description={payoutEmail} action={<PayoutBadge payout={payout} />}>
+    <Card title="Payout" action={<PayoutBadge payout={payout} />}>
       <DetailList details={details} />
       {giftCards.length > 0 && (
         <DataTable

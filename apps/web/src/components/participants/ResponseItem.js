@@ -2,9 +2,17 @@ import { RATING_SCALES } from '@nosenote/domain';
 import { formatDateTime, formatLocalDate } from '../../utils/formatters.js';
 import { Badge } from '../common/Badge.js';
 import { Meter } from '../common/Meter.js';
-import { PhotoThumbnail } from '../common/PhotoThumbnail.js';
+import { PhotoThumbnail } from '../photos/PhotoThumbnail.js';
 
 const RATING_DECIMALS = 2;
+const PLACE_LABELS = {
+  home: 'At home',
+  work: 'At work',
+  transport: 'In transport',
+  outdoors: 'In an outdoor area',
+  shop: 'In a shop',
+  other: 'Somewhere else',
+};
 const PHOTO_MISSING_LABELS = {
   permission_denied: 'Camera not allowed',
   camera_unavailable: 'Camera unavailable',
@@ -13,7 +21,7 @@ const PHOTO_MISSING_LABELS = {
   removed_by_team: 'Photo removed by the team',
 };
 
-/** Categories, places and scales are shown by their codes, which the export uses too. */
+/** Categories and scales are shown by their codes, which the export uses too. */
 function capitalizeCode(code) {
   return code[0].toUpperCase() + code.slice(1);
 }
@@ -45,7 +53,7 @@ export function ResponseItem({ response, prompt }) {
   return (
     <li className="response">
       {photoKey ? (
-        <PhotoThumbnail photoKey={photoKey} label={`Photo: ${time}`} />
+        <PhotoThumbnail photoKey={photoKey} label={`Photo: ${time}`} isRemovable />
       ) : (
         <p className="missing-photo tone-neutral">
           {PHOTO_MISSING_LABELS[response.photoMissingReason]}
@@ -64,7 +72,7 @@ export function ResponseItem({ response, prompt }) {
           {response.categories.map(category => (
             <Badge key={category} label={capitalizeCode(category)} tone="accent" />
           ))}
-          <Badge label={`Place: ${response.placeType}`} />
+          <Badge label={PLACE_LABELS[response.placeType]} />
           <Badge label={response.indoor ? 'Indoors' : 'Outdoors'} />
         </p>
       </div>

@@ -3,10 +3,10 @@ import { useToastMutation } from '../../hooks/useToastMutation.js';
 import { teamApi } from '../../services/teamApi.js';
 import { formatDateTime, formatShortId } from '../../utils/formatters.js';
 import { Button } from '../common/Button.js';
-import { ConfirmButton } from '../common/ConfirmButton.js';
 import { ErrorNotice } from '../common/ErrorNotice.js';
 import { ParticipantLink } from '../common/ParticipantLink.js';
-import { PhotoThumbnail } from '../common/PhotoThumbnail.js';
+import { PhotoThumbnail } from './PhotoThumbnail.js';
+import { RemovePhotoButton } from './RemovePhotoButton.js';
 
 function PhotoTile({ photo }) {
   const { photoKey, participantId, createdAt } = photo;
@@ -18,17 +18,7 @@ function PhotoTile({ photo }) {
       />
       <div className="photo-actions">
         <ParticipantLink participantId={participantId} />
-        <ConfirmButton
-          label="Remove"
-          title="Remove this photo?"
-          isDestructive
-          successMessage="Photo removed."
-          onConfirm={() => teamApi.removePhoto(photoKey)}
-        >
-          <img className="photo-preview" src={teamApi.getThumbnailUrl(photoKey)} alt="" />
-          The file is deleted for good. The answers are kept, and the export says that the team
-          removed the photo.
-        </ConfirmButton>
+        <RemovePhotoButton photoKey={photoKey} />
       </div>
     </li>
   );
