@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../styles/layout';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { OptionRow } from '../common/OptionRow';
@@ -9,26 +11,13 @@ import { IconListItem } from './IconListItem';
 import { UnclaimedAwardNotice } from './UnclaimedAwardNotice';
 import { WithdrawalButton } from './WithdrawalButton';
 
+/** The button scrolls with the content, so it cannot be reached before the deletion option. */
 export function WithdrawalForm() {
   const { t } = useTranslation();
   const [deleteData, setDeleteData] = useState(false);
 
   return (
-    <Screen
-      footer={
-        <WithdrawalButton
-          label={t('settings.withdrawal.submit')}
-          deleteData={deleteData}
-          title={t('settings.withdrawal.confirmTitle')}
-          body={
-            deleteData
-              ? t('settings.withdrawal.confirmBodyWithDeletion')
-              : t('settings.withdrawal.confirmBody')
-          }
-          confirmLabel={t('settings.withdrawal.confirm')}
-        />
-      }
-    >
+    <Screen>
       <AppText tone="secondary">{t('settings.withdrawal.intro')}</AppText>
       <Card>
         <IconListItem
@@ -46,6 +35,23 @@ export function WithdrawalForm() {
         onPress={() => setDeleteData(!deleteData)}
       />
       {deleteData && <DeletionDetails />}
+      <View style={styles.action}>
+        <WithdrawalButton
+          label={t('settings.withdrawal.submit')}
+          deleteData={deleteData}
+          title={t('settings.withdrawal.confirmTitle')}
+          body={
+            deleteData
+              ? t('settings.withdrawal.confirmBodyWithDeletion')
+              : t('settings.withdrawal.confirmBody')
+          }
+          confirmLabel={t('settings.withdrawal.confirm')}
+        />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { gap: spacing.sm, marginTop: 'auto' },
+});

@@ -8,7 +8,7 @@ import { AppText } from '../common/AppText';
 import { ResponseDot } from './ResponseDot';
 import { ScentLines } from './ScentLines';
 
-const DECORATION_SIZE = 132;
+const DECORATION_SIZE = 104;
 
 function LegendItem({ isSmell, label }) {
   return (

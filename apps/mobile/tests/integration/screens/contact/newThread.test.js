@@ -117,3 +117,18 @@ test('reports a photo that cannot be saved', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t be attached/);
 });
+
+test('disables Send while a photo is being picked', async () => {
+  const { device } = await createActiveParticipant();
+  let cancelPicker;
+  device.imagePicker.pickFromLibrary = () =>
+    new Promise(resolve => {
+      cancelPicker = () => resolve(null);
+    });
+  await fillNewThread(device);
+
+  await pressButton('Choose a photo');
+
+  expect(await screen.findByRole('button', { name: 'Send', disabled: true })).toBeOnTheScreen();
+  cancelPicker();
+});

@@ -35,6 +35,15 @@ test('warns with the count of responses that remain unsent', async () => {
   expect(await screen.findByText(/2 questionnaires haven’t been sent/)).toBeOnTheScreen();
 });
 
+test('warns about a withdrawal that has not been sent', async () => {
+  const { services, device } = await openSettingsRow('Sign out');
+  device.controls.setState({ isAirplaneMode: true });
+
+  await services.participant.withdrawFromStudy({ deleteData: false });
+
+  expect(await screen.findByText(/Go online before you sign out/)).toBeOnTheScreen();
+});
+
 test('returns to phone entry after the confirmation', async () => {
   await openSettingsRow('Sign out');
 
