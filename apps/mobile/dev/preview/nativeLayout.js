@@ -41,8 +41,11 @@ export function simulateNativeLayout({ fontScale, insets }) {
   styleSheet.replaceSync(`
     /* react-native-safe-area-context measures the padding of this element. */
     [style*="safe-area-inset-top"] { padding: ${insets.top}px 0 ${insets.bottom}px !important; }
-    /* On a phone, 'left' is the start edge of a Text but the physical left of a TextInput. */
+    /* On a phone, 'left' and 'right' mean start and end for a Text, but not for a TextInput. */
     [style*="text-align: left"]:not(input, textarea) { text-align: start !important; }
+    [style*="text-align: right"]:not(input, textarea) { text-align: end !important; }
+    /* In a browser the slider's 'inverted' prop reverses the value, but not the drawing. */
+    [dir="rtl"] [data-testid^="slider-"] { direction: rtl; }
     input, textarea { outline: none; }
     * { scrollbar-width: none; }
   `);
