@@ -8,7 +8,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
 const APPEARANCES_BY_STATE = {
-  answered: { icon: 'checkmark', colorToken: 'success', surfaceToken: 'successSurface' },
+  answered: { icon: 'checkmark', colorToken: 'card', surfaceToken: 'success' },
   expired: { icon: 'remove', colorToken: 'textSecondary', surfaceToken: 'track' },
   open: { icon: 'notifications', colorToken: 'onPrimary', surfaceToken: 'primary' },
 };

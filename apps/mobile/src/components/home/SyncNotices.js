@@ -23,14 +23,14 @@ export function SyncNotices() {
   return (
     <>
       <OfflineBanner body={isStudyEnded ? t('home.end.offline') : undefined} />
-      {!isOffline && <ErrorNotice error={syncError} onRetry={sync.syncPlan} />}
+      {!isOffline && <ErrorNotice error={syncError} onRetry={sync.syncAll} />}
       {pendingCount > 0 && (
         <Notice
           icon="cloud-upload"
           title={t('home.queue.pendingTitle', { count: pendingCount })}
           body={t('home.queue.pendingBody')}
         >
-          {!isOffline && (
+          {!isOffline && !syncError && (
             <Button
               variant="secondary"
               label={t('home.queue.sendNow')}

@@ -3,7 +3,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCamera } from '../../hooks/useCamera';
 import { Button } from '../common/Button';
-import { MessageView } from '../common/MessageView';
+import { Notice } from '../common/Notice';
 import { StepPage } from './StepPage';
 import { Viewfinder } from './Viewfinder';
 
@@ -56,13 +56,13 @@ export function CameraPage({ stepNavigation, hasPhoto, onClose }) {
       primaryButton={getPrimaryButton()}
     >
       {missingReason ? (
-        <MessageView
-          icon="camera-outline"
+        <Notice
+          icon="camera"
           title={problemTitle}
           body={t(`questionnaire.photo.problemExplanations.${missingReason}`)}
-        >
-          <Button variant="secondary" label={t('questionnaire.photo.skip')} onPress={skipPhoto} />
-        </MessageView>
+          actionLabel={t('questionnaire.photo.skip')}
+          onAction={skipPhoto}
+        />
       ) : (
         <Viewfinder camera={camera} />
       )}

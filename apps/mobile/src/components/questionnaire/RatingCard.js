@@ -16,10 +16,10 @@ export function RatingCard({ scale }) {
     <Card style={styles.card}>
       {/* The slider gives screen readers the question and its state. */}
       <View aria-hidden>
-        <AppText isBold>{t(`scales.${scale}.question`)}</AppText>
-        <AppText variant="label" tone={isAnswered ? 'secondary' : 'accent'}>
+        <AppText variant="caption" tone={isAnswered ? 'secondary' : 'accent'}>
           {isAnswered ? t('questionnaire.ratings.answered') : t('questionnaire.ratings.unanswered')}
         </AppText>
+        <AppText isBold>{t(`scales.${scale}.question`)}</AppText>
       </View>
       <LabelledScale scale={scale}>
         <RatingSlider scale={scale} rating={rating} onChange={setRating} />

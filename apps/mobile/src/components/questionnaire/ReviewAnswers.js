@@ -62,6 +62,6 @@ export function ReviewAnswers({ onEdit }) {
 
 const styles = StyleSheet.create({
   sections: { gap: spacing.sm },
-  ratings: { gap: spacing.base },
+  ratings: { gap: spacing.md, marginTop: spacing.sm },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.control },
 });

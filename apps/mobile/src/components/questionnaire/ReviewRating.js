@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OUTLINE_WIDTH, radii, spacing } from '../../../styles/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRatingText } from '../../hooks/useRatingText';
 import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../common/AppText';
 import { LabelledScale } from './LabelledScale';
 
 const MARKER_SIZE = 14;
@@ -10,11 +12,14 @@ const MARKER_SIZE = 14;
 export function ReviewRating({ scale, rating }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const name = t(`scales.${scale}.name`);
   const ratingText = useRatingText(scale, rating);
   const lineStyle = { height: OUTLINE_WIDTH, backgroundColor: colors.border };
 
   return (
-    <View accessible aria-label={t(`scales.${scale}.name`)} aria-valuetext={ratingText}>
+    <View accessible aria-label={name} aria-valuetext={ratingText}>
+      {isLargeText && <AppText isBold>{name}</AppText>}
       <LabelledScale scale={scale}>
         <View style={styles.track}>
           <View style={[lineStyle, { flexGrow: rating }]} />

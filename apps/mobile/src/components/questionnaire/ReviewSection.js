@@ -33,8 +33,10 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    columnGap: spacing.base,
     alignItems: 'center',
     justifyContent: 'space-between',
+    marginBottom: -spacing.sm,
   },
   // Aligns the label with the card's content while the touch target keeps its padding.
   editButton: { marginHorizontal: -spacing.md },

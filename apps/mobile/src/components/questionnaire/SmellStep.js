@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../styles/layout';
 import { useDraftField } from '../../hooks/useDraftField';
+import { AppText } from '../common/AppText';
 import { ChoiceGroup } from './ChoiceGroup';
 import { SmellIllustration } from './SmellIllustration';
 import { StepPage } from './StepPage';
@@ -16,7 +17,7 @@ export function SmellStep({ stepNavigation }) {
   }));
 
   return (
-    <StepPage step="smell" stepNavigation={stepNavigation} hint={t('questionnaire.smell.hint')}>
+    <StepPage step="smell" stepNavigation={stepNavigation}>
       <View style={styles.choices}>
         <ChoiceGroup
           label={t('questionnaire.titles.smell')}
@@ -25,12 +26,15 @@ export function SmellStep({ stepNavigation }) {
           onSelect={setSmelledSomething}
           tileStyle={styles.tile}
         />
+        <AppText tone="secondary" isCentered>
+          {t('questionnaire.smell.hint')}
+        </AppText>
       </View>
     </StepPage>
   );
 }
 
 const styles = StyleSheet.create({
-  choices: { flexGrow: 1, justifyContent: 'center' },
+  choices: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   tile: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
 });
