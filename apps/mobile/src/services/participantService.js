@@ -40,7 +40,7 @@ export function createParticipantService(dependencies) {
   /** Resolves once the request is on disk and the notifications are cancelled. */
   async function withdrawFromStudy({ deleteData }) {
     const { participantId } = stores.session.getState();
-    await addWithdrawal(stores, { participantId, deleteData });
+    await addWithdrawal(stores, { participantId, deleteData, requestedAtMs: clock.getNowMs() });
     questionnaire.discardDraft();
     if (deleteData) await deleteLocalResults(participantId);
     await notifications.scheduleNotifications();

@@ -1,7 +1,11 @@
+import { MS_PER_DAY } from '@nosenote/domain';
+import { listPendingItems } from '../store/responseQueue';
 import { listPendingWithdrawals, removeWithdrawals } from '../store/withdrawalQueue';
 
+const MAX_DELETION_DELAY_MS = 7 * MS_PER_DAY;
+
 /** The steps of `syncPlan` that read or change the participant on the server. */
-export function createParticipantSync({ stores, api, flushResponseQueue }) {
+export function createParticipantSync({ stores, api, clock, flushResponseQueue }) {
   const getStoredParticipant = () => stores.session.getState().participant;
 
   /** Stores the reply to `request`, unless a screen has stored a newer participant meanwhile. */
@@ -14,17 +18,23 @@ export function createParticipantSync({ stores, api, flushResponseQueue }) {
     return participant;
   }
 
+  // Queued responses count towards an award, and the server refuses them after a deletion request.
+  function isWaitingForUploads({ deleteData, requestedAtMs }) {
+    const isOverdue = clock.getNowMs() - requestedAtMs >= MAX_DELETION_DELAY_MS;
+    return deleteData && !isOverdue && listPendingItems(stores).length > 0;
+  }
+
   async function sendPendingWithdrawals() {
-    // Queued responses count towards an award, and the server refuses them after a deletion request.
     if (listPendingWithdrawals(stores).some(({ deleteData }) => deleteData)) {
       await flushResponseQueue();
     }
     const withdrawals = listPendingWithdrawals(stores);
     if (withdrawals.length === 0) return;
-    const deleteData = withdrawals.some(withdrawal => withdrawal.deleteData);
+    const readyWithdrawals = withdrawals.filter(withdrawal => !isWaitingForUploads(withdrawal));
+    const deleteData = readyWithdrawals.some(withdrawal => withdrawal.deleteData);
     const participant = await api.withdrawFromStudy({ deleteData });
     if (getStoredParticipant()) await stores.session.updateState({ participant });
-    await removeWithdrawals(stores, withdrawals);
+    await removeWithdrawals(stores, readyWithdrawals);
   }
 
   function fetchParticipant() {

@@ -8,11 +8,12 @@ export function createPlanSync({
   device,
   stores,
   api,
+  clock,
   notifications,
   contact,
   flushResponseQueue,
 }) {
-  const participantSync = createParticipantSync({ stores, api, flushResponseQueue });
+  const participantSync = createParticipantSync({ stores, api, clock, flushResponseQueue });
   const getParticipantId = () => stores.session.getState().participant?.id;
 
   async function fetchPlan(reportedTimeZone) {

@@ -1,4 +1,4 @@
-// An item is { participantId, deleteData }.
+// An item is { participantId, deleteData, requestedAtMs }.
 
 /** Lists the unsent withdrawal requests of the current session's participant, oldest first. */
 export function listPendingWithdrawals(stores) {

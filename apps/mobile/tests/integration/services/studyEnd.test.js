@@ -148,14 +148,52 @@ describe('a deletion request while the 20th response is pending', () => {
     });
   });
 
-  test('deletes the response from the phone if it could not be sent first', async () => {
-    device.transport.injectFault('POST /photos', failWithTimeout);
-    await setAirplaneMode(services, false);
-    device.transport.clearFaults();
+  describe('whose upload times out', () => {
+    beforeEach(async () => {
+      device.transport.injectFault('POST /photos', failWithTimeout);
+      await setAirplaneMode(services, false);
+    });
 
-    await services.sync.flushResponseQueue();
+    async function syncAfterDays(dayCount) {
+      await setClocks(device, device.clock.getNowMs() + dayCount * MS_PER_DAY);
+      await services.sync.syncPlan();
+    }
 
-    expect(listSyncStates(services)).toEqual([]);
-    expect(device.photoFiles.listFileNames()).toEqual([]);
+    async function flushWithoutFaults() {
+      device.transport.clearFaults();
+      await services.sync.flushResponseQueue();
+      await services.sync.waitUntilIdle();
+    }
+
+    test('is first sent as a withdrawal without deletion', async () => {
+      expect(await getServerParticipant()).toMatchObject({
+        status: 'withdrawn',
+        deletion_requested_at: null,
+      });
+    });
+
+    test('is sent after the retried response, which earns the base award', async () => {
+      await flushWithoutFaults();
+
+      expect(getParticipant(services)).toMatchObject({
+        deletionRequestedAt: expect.any(String),
+        payout: { baseEarned: true },
+      });
+    });
+
+    test('is sent without the response after more than 7 days', async () => {
+      await syncAfterDays(8);
+
+      expect((await getServerParticipant()).deletion_requested_at).not.toBeNull();
+    });
+
+    test('deletes the response from the phone if it could not be sent first', async () => {
+      await syncAfterDays(8);
+
+      await flushWithoutFaults();
+
+      expect(listSyncStates(services)).toEqual([]);
+      expect(device.photoFiles.listFileNames()).toEqual([]);
+    });
   });
 });
