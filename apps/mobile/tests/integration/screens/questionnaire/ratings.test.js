@@ -67,8 +67,8 @@ test('removes the rounding error of a 32-bit value', async () => {
 test.each([
   { appLanguage: 'en', deviceLanguage: 'en', highLabel: 'Extremely pleasant' },
   { appLanguage: 'en', deviceLanguage: 'ar', highLabel: 'Extremely pleasant' },
-  { appLanguage: 'ar', deviceLanguage: 'en', highLabel: 'مستحبة للغاية' },
-  { appLanguage: 'ar', deviceLanguage: 'ar', highLabel: 'مستحبة للغاية' },
+  { appLanguage: 'ar', deviceLanguage: 'en', highLabel: 'ممتعة للغاية' },
+  { appLanguage: 'ar', deviceLanguage: 'ar', highLabel: 'ممتعة للغاية' },
 ])(
   'stores 1 at the pleasant end with the app in $appLanguage on a device in $deviceLanguage',
   async ({ appLanguage, deviceLanguage, highLabel }) => {
