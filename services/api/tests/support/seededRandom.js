@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 
-/** Returns a replacement for Math.random that yields the same sequence in every run. */
-export function createSeededRandom() {
+/** Returns a replacement for Math.random whose sequence depends only on the string `seed`. */
+export function createSeededRandom(seed = '') {
   let callCount = 0;
   return () => {
     callCount += 1;
-    return createHash('sha256').update(String(callCount)).digest().readUInt32BE() / 2 ** 32;
+    return createHash('sha256').update(`${seed}${callCount}`).digest().readUInt32BE() / 2 ** 32;
   };
 }
