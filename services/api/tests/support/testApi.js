@@ -11,6 +11,13 @@ import { createTemporaryStorage } from './temporaryStorage.js';
 /** 06:00 in Europe/Berlin, before the default waking window. */
 export const START_TIME = '2027-02-01T05:00:00.000Z';
 
+/** No test crashes PostgreSQL, so a commit need not wait for the disk. */
+function disableSynchronousCommit(databaseUrl) {
+  const url = new URL(databaseUrl);
+  url.searchParams.set('options', '--synchronous_commit=off');
+  return url.href;
+}
+
 function createFakeClock() {
   let nowMs = Date.parse(START_TIME);
   return {
@@ -24,12 +31,17 @@ function createFakeClock() {
   };
 }
 
+/**
+ * Empties the tables in reverse order of creation, which satisfies their foreign keys. TRUNCATE is
+ * far slower, because it recreates and flushes the file of every table and index.
+ */
 async function resetDatabase(db) {
-  const tableNames = await db('pg_tables')
-    .where({ schemaname: 'public' })
-    .whereNot('tablename', 'like', 'knex%')
-    .pluck('tablename');
-  await db.raw('TRUNCATE ??', [tableNames]);
+  const tableNames = await db('pg_class')
+    .whereRaw("relkind = 'r' AND relnamespace = 'public'::regnamespace")
+    .whereNot('relname', 'like', 'knex%')
+    .orderBy('oid', 'desc')
+    .pluck('relname');
+  await db.raw('DELETE FROM ??;'.repeat(tableNames.length), tableNames);
   await seedCountries(db);
 }
 
@@ -44,7 +56,7 @@ export function setUpTestApi({ createMailGateway = createFakeMailGateway } = {})
 
   beforeAll(async () => {
     storage = await createTemporaryStorage();
-    const db = connectDatabase(storage.databaseUrl);
+    const db = connectDatabase(disableSynchronousCommit(storage.databaseUrl));
     await db.migrate.latest();
     const config = readDevConfig({
       DATABASE_URL: storage.databaseUrl,
