@@ -117,13 +117,14 @@ const TIMING_COLUMNS = [
     name: 'latency_seconds',
     type: 'number',
     sql: 'round(extract(epoch FROM started_at - scheduled_at), 3)',
-    description: 'started_at minus scheduled_at. Slightly negative if the phone’s clock was ahead.',
+    description: 'started_at minus scheduled_at. The server accepts from -120 to under 900.',
   },
   {
     name: 'duration_seconds',
     type: 'number',
     sql: 'round(extract(epoch FROM submitted_at - started_at), 3)',
-    description: 'submitted_at minus started_at.',
+    description:
+      'submitted_at minus started_at. Never negative: 0 means that the phone’s clock was set back in between.',
   },
 ];
 

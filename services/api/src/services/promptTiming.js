@@ -5,14 +5,15 @@ import { HttpError, NotFoundError } from '../httpError.js';
 
 const DUE_TOLERANCE_MINUTES = 2;
 
-// The server's clock decides, because a phone with a slow clock reports a real tap as early.
-function isDue(prompt, now) {
-  return now >= subMinutes(prompt.scheduledAt, DUE_TOLERANCE_MINUTES);
+/** Both clocks must agree, so that a prompt is neither answered ahead nor sent ahead of its time. */
+function isDue(prompt, { reportedAt, now }) {
+  const earliestStart = subMinutes(prompt.scheduledAt, DUE_TOLERANCE_MINUTES);
+  return reportedAt >= earliestStart && now >= earliestStart;
 }
 
 export function assertStartedInTime(prompt, startedAt, now) {
-  if (!isDue(prompt, now)) {
-    const message = `Prompt ${prompt.id} is not due at ${now.toISOString()}`;
+  if (!isDue(prompt, { reportedAt: startedAt, now })) {
+    const message = `Prompt ${prompt.id} is not due at startedAt ${startedAt.toISOString()} or at server time ${now.toISOString()}`;
     throw new HttpError(422, 'prompt_not_due', message);
   }
   const expiresAt = getExpiresAt(prompt.scheduledAt);
@@ -26,7 +27,6 @@ export function assertStartedInTime(prompt, startedAt, now) {
 export async function recordPromptOpening({ db, clock }, { id, participantId, openedAt }) {
   const prompt = await findPrompt(db, { id, participantId });
   if (!prompt) throw new NotFoundError('Prompt', id);
-  if (isDue(prompt, clock.getNow()) && openedAt < getExpiresAt(prompt.scheduledAt)) {
-    await markPromptOpened(db, id, openedAt);
-  }
+  if (!isDue(prompt, { reportedAt: openedAt, now: clock.getNow() })) return;
+  if (openedAt < getExpiresAt(prompt.scheduledAt)) await markPromptOpened(db, id, openedAt);
 }

@@ -1,4 +1,5 @@
 import { RATING_SCALES } from '@nosenote/domain';
+import { max } from 'date-fns/max';
 import { ValidationError } from '../httpError.js';
 
 const UPRIGHT_EXIF_ORIENTATION = 1;
@@ -32,7 +33,8 @@ export function buildResponseRow(participant, fields, receivedAt) {
     photoOrientation: fields.photoKey ? UPRIGHT_EXIF_ORIENTATION : null,
     language: fields.language ?? participant.language,
     startedAt: new Date(fields.startedAt),
-    submittedAt: new Date(fields.submittedAt),
+    // A device clock that was set back must neither lose the answer nor give a negative duration.
+    submittedAt: max([fields.startedAt, fields.submittedAt]),
     receivedAt,
   };
   assertFieldsAreConsistent(response);

@@ -193,6 +193,14 @@ describe('prompt state', () => {
     expect((await readPromptAfter(6)).openedAt).toBe(firstOpenedAt);
   });
 
+  test('ignores an early openedAt that arrives after the prompt is due', async () => {
+    const openedAt = addMinutes(prompt.scheduledAt, -40);
+
+    await participant.post(`/prompts/${prompt.id}/open`, { openedAt });
+
+    expect(await readPromptAfter(1)).toMatchObject({ state: 'open', openedAt: null });
+  });
+
   test.each([-3, 16])('ignores an opening %i minutes after scheduledAt', async minutes => {
     await reportOpening(minutes);
 
