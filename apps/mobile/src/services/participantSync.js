@@ -32,7 +32,8 @@ export function createParticipantSync({ stores, api, clock, flushResponseQueue }
     if (withdrawals.length === 0) return;
     const readyWithdrawals = withdrawals.filter(withdrawal => !isWaitingForUploads(withdrawal));
     const deleteData = readyWithdrawals.some(withdrawal => withdrawal.deleteData);
-    const participant = await api.withdrawFromStudy({ deleteData });
+    const withdrawnAt = new Date(withdrawals[0].requestedAtMs).toISOString();
+    const participant = await api.withdrawFromStudy({ deleteData, withdrawnAt });
     if (getStoredParticipant()) await stores.session.updateState({ participant });
     await removeWithdrawals(stores, readyWithdrawals);
   }

@@ -7,8 +7,8 @@ import { fetchPlan } from '../services/plan.js';
 import { recordPromptOpening } from '../services/promptTiming.js';
 import { acceptResponse } from '../services/responseAcceptance.js';
 import { buildResponseRow } from '../services/responseFields.js';
-import { withdrawParticipant } from '../services/studyEnd.js';
 import { buildSummary } from '../services/summary.js';
+import { withdrawParticipant } from '../services/withdrawal.js';
 
 export async function getPlan(request) {
   const { context } = request.server;

@@ -51,11 +51,17 @@ const ENROLMENT_COLUMNS = [
     type: 'datetime',
     description: 'First saving of waking hours (UTC).',
   },
-  { name: 'completed_at', type: 'datetime', description: 'Completion of the study (UTC).' },
+  {
+    name: 'completed_at',
+    type: 'datetime',
+    description:
+      'Submission of the 40th response, or end of the last prompt of active day 20 (UTC).',
+  },
   {
     name: 'withdrawn_at',
     type: 'datetime',
-    description: 'Arrival of the withdrawal at the server (UTC).',
+    description:
+      'Arrival of the withdrawal at the server (UTC). If it was made earlier, offline, the prompts in between are not in prompts.csv.',
   },
   {
     name: 'wake_start',

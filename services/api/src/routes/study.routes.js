@@ -12,10 +12,10 @@ import {
   defineObject,
   integerSchema,
   noContentSchema,
-  uuidSchema,
 } from '../schemas/common.js';
 import { participantSchema } from '../schemas/participant.js';
 import { planSchema, responseSchema, summarySchema } from '../schemas/study.js';
+import { idParamsSchema } from '../schemas/urlParameters.js';
 
 const tags = ['Study'];
 const progressSchema = defineObject({ completedCount: integerSchema });
@@ -36,7 +36,7 @@ export async function registerStudyRoutes(app) {
     schema: {
       tags,
       summary: 'Report when a prompt was opened; the first value is kept',
-      params: defineObject({ id: uuidSchema }),
+      params: idParamsSchema,
       body: defineObject({ openedAt: dateTimeSchema }),
       response: { 204: noContentSchema, 404: defineError('not_found') },
     },
@@ -78,7 +78,10 @@ export async function registerStudyRoutes(app) {
     schema: {
       tags,
       summary: 'Withdraw from the study, or request deletion after it has ended',
-      body: defineObject({ deleteData: booleanSchema }),
+      body: defineObject(
+        { deleteData: booleanSchema },
+        { withdrawnAt: { ...dateTimeSchema, description: 'When a queued withdrawal was made' } }
+      ),
       response: { 200: participantSchema },
     },
     handler: postWithdrawal,

@@ -113,6 +113,26 @@ describe('with the last prompt fetched', () => {
     expect(await api.db('participants').pluck('status')).toEqual([expected]);
   });
 
+  test('dates a completion that is noticed late to the expiry of that prompt', async () => {
+    await syncUntil('2027-02-22T12:00Z');
+
+    expect(await api.db('participants')).toMatchObject([
+      { completedAt: new Date('2027-02-20T20:30Z') },
+    ]);
+  });
+
+  test.each([
+    ['withdrawn', '2027-02-20T20:29:00Z'],
+    ['completed', '2027-02-20T20:30:00Z'],
+  ])('a late withdrawal gives the status %s with withdrawnAt %s', async (status, withdrawnAt) => {
+    api.clock.setNow('2027-02-22T03:00Z');
+    await runDailyJob(api);
+
+    const result = await participant.post('/withdraw', { deleteData: false, withdrawnAt });
+
+    expect(result.body.status).toBe(status);
+  });
+
   test('records a response that arrives after completion on day 20', async () => {
     await syncUntil('2027-03-01T12:00Z');
 

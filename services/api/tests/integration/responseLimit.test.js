@@ -57,6 +57,15 @@ describe('at a completedCount of 39', () => {
     expect(listIds(await selectDuePrompts(api.db, api.clock.getNow()))).toEqual([prompts[0].id]);
   });
 
+  test('a late upload of the 40th dates the completion to its submittedAt', async () => {
+    const submittedAt = api.clock.getNow();
+    api.clock.advanceBy(MS_PER_DAY);
+
+    await postResponse(participant, prompts[0], { submittedAt });
+
+    expect(await api.db('participants')).toMatchObject([{ completedAt: submittedAt }]);
+  });
+
   test('a replay of the 40th response succeeds', async () => {
     const id = randomUUID();
     await postResponse(participant, prompts[0], { id });

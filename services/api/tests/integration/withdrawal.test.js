@@ -1,4 +1,5 @@
 import { MS_PER_DAY } from '@nosenote/domain';
+import { selectDuePrompts } from '../../src/db/duePrompts.js';
 import { createActiveParticipant } from '../support/participants.js';
 import { createJpeg, postPhoto } from '../support/photos.js';
 import { drawSegmentMidpoints, getPlan, postResponse } from '../support/study.js';
@@ -18,8 +19,8 @@ beforeEach(async () => {
   api.clock.setNow(WITHDRAWAL_TIME);
 });
 
-async function postWithdrawal({ deleteData = false } = {}) {
-  const result = await participant.post('/withdraw', { deleteData });
+async function postWithdrawal({ deleteData = false, withdrawnAt } = {}) {
+  const result = await participant.post('/withdraw', { deleteData, withdrawnAt });
   expect(result.status).toBe(200);
   return result.body;
 }
@@ -74,6 +75,54 @@ test('still accepts a photo for a contact message', async () => {
   await postWithdrawal();
 
   expect((await postPhoto(api, participant, await createJpeg())).status).toBe(201);
+});
+
+describe('a withdrawal that arrives after all four prompts of the day', () => {
+  beforeEach(() => {
+    api.clock.setNow('2027-02-01T23:00Z');
+  });
+
+  async function listDuePromptStates() {
+    const duePrompts = await selectDuePrompts(api.db, api.clock.getNow()).orderBy('scheduledAt');
+    return duePrompts.map(prompt => prompt.state);
+  }
+
+  test('leaves only the prompt before withdrawnAt as missed', async () => {
+    await postWithdrawal({ withdrawnAt: WITHDRAWAL_TIME });
+
+    expect(await listDuePromptStates()).toEqual(['expired']);
+  });
+
+  test('accepts a queued response whose startedAt is after withdrawnAt', async () => {
+    await postWithdrawal({ withdrawnAt: WITHDRAWAL_TIME });
+
+    await postResponse(participant, prompts[2]);
+
+    expect(await listDuePromptStates()).toEqual(['expired', 'answered']);
+  });
+
+  test('cancels no missed prompt before the last response', async () => {
+    await postResponse(participant, prompts[1]);
+
+    await postWithdrawal({ withdrawnAt: '1970-01-01T00:00:00Z' });
+
+    expect(await listDuePromptStates()).toEqual(['expired', 'answered']);
+  });
+
+  test('cancels no missed prompt before the last fetch of new prompts', async () => {
+    await getPlan(participant);
+
+    await postWithdrawal({ withdrawnAt: '1970-01-01T00:00:00Z' });
+
+    expect(await listDuePromptStates()).toEqual(Array(4).fill('expired'));
+  });
+
+  test('cancels the future prompts although withdrawnAt is after them', async () => {
+    await postWithdrawal({ withdrawnAt: '2030-01-01T00:00:00Z' });
+    api.clock.advanceBy(MS_PER_DAY);
+
+    expect(await listDuePromptStates()).toEqual(Array(4).fill('expired'));
+  });
 });
 
 describe('a deletion request', () => {

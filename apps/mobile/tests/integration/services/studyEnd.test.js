@@ -118,6 +118,15 @@ describe('an offline withdrawal', () => {
     expect(getParticipant(services).isWithdrawalPending).toBe(false);
   });
 
+  test('cancels a prompt that expired before the reconnect', async () => {
+    await moveToPrompt(device, prompts[0], { minutesAfter: 30 });
+
+    await setAirplaneMode(services, false);
+
+    const rows = await queryDatabase('SELECT * FROM prompts WHERE id = $1', [prompts[0].id]);
+    expect(rows).toMatchObject([{ cancelled_at: expect.anything() }]);
+  });
+
   test('is sent at the next sign-in if the participant signs out first', async () => {
     await services.session.signOut();
     await moveToPrompt(device, prompts[0]);
