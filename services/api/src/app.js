@@ -2,9 +2,14 @@ import helmet from '@fastify/helmet';
 import { API_VERSION_HEADER } from '@nosenote/domain';
 import Fastify from 'fastify';
 import { buildLoggerOptions } from './logging.js';
-import { handleError, handleUnknownRoute } from './middleware/errorHandler.js';
+import { handleError, handleRoutingError, handleUnknownRoute } from './middleware/errorHandler.js';
 import { registerRateLimit } from './middleware/rateLimit.js';
-import { compileValidator, removeNulCharacters } from './middleware/validation.js';
+import {
+  compileValidator,
+  removeContentTypeWithoutBody,
+  removeNulCharacters,
+} from './middleware/validation.js';
+import { registerWebSocket } from './middleware/webSocket.js';
 import { registerRoutes } from './routes/index.js';
 import { registerOpenApi } from './routes/openApi.js';
 import { loadConsentStatements } from './services/consent.js';
@@ -21,7 +26,7 @@ export async function buildApp({ config, db, clock, smsGateway, mailGateway, pho
     logger: buildLoggerOptions(config),
     bodyLimit: MAX_JSON_BODY_BYTES,
     trustProxy: config.trustedProxies,
-    frameworkErrors: handleError,
+    frameworkErrors: handleRoutingError,
   });
   app.decorate('context', {
     config,
@@ -40,6 +45,7 @@ export async function buildApp({ config, db, clock, smsGateway, mailGateway, pho
   app.addHook('onRequest', async (request, reply) => {
     reply.headers({ [API_VERSION_HEADER]: API_VERSION, 'cache-control': 'no-store' });
   });
+  app.addHook('onRequest', removeContentTypeWithoutBody);
   app.addHook('preValidation', removeNulCharacters);
 
   // HSTS already enforces HTTPS, and upgrade-insecure-requests breaks plain HTTP on a LAN.
@@ -47,6 +53,7 @@ export async function buildApp({ config, db, clock, smsGateway, mailGateway, pho
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
   await registerRateLimit(app);
+  await registerWebSocket(app);
   await registerOpenApi(app, API_VERSION);
   app.register(registerRoutes);
   return app;

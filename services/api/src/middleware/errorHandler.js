@@ -24,6 +24,13 @@ export function handleError(error, request, reply) {
   reply.code(statusCode).headers(headers).type('application/json').send({ code, message });
 }
 
+/** No hook runs for a URL that cannot be routed, so nothing else closes a refused upgrade. */
+export function handleRoutingError(error, request, reply) {
+  reply.header('connection', 'close');
+  reply.raw.once('finish', () => request.socket.destroySoon());
+  handleError(error, request, reply);
+}
+
 export function handleUnknownRoute(request) {
   throw new NotFoundError('Route', `${request.method} ${request.url}`);
 }

@@ -30,3 +30,9 @@ export async function removeNulCharacters(request) {
     }
   }
 }
+
+/** HTTP clients add a default content type to a call without a body, which Fastify would reject. */
+export async function removeContentTypeWithoutBody({ raw: { headers } }) {
+  const hasBody = 'transfer-encoding' in headers || Number(headers['content-length']) > 0;
+  if (!hasBody) delete headers['content-type'];
+}

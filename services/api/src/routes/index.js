@@ -1,6 +1,5 @@
 import { authenticateParticipant } from '../middleware/participantAuth.js';
 import { createAccountRateLimit } from '../middleware/rateLimit.js';
-import { registerWebSocket } from '../middleware/webSocket.js';
 import { registerAdminRoutes } from './admin/index.js';
 import { registerAuthRoutes } from './auth.routes.js';
 import { registerConsoleRoutes } from './console.routes.js';
@@ -32,7 +31,6 @@ async function registerSignedInRoutes(app) {
 }
 
 export async function registerRoutes(app) {
-  await registerWebSocket(app);
   app.register(registerHealthRoutes);
   app.register(registerAuthRoutes);
   app.register(registerSignedInRoutes);

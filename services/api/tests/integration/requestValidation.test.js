@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createAuthorizedClient, signInParticipant } from '../support/participants.js';
 import { buildResponse, createParticipantWithOpenPrompt, postResponse } from '../support/study.js';
 import { setUpTestApi } from '../support/testApi.js';
 
@@ -56,7 +57,7 @@ function buildValidBodies({ participant, prompt }) {
     'post /prompts/:id/open': { openedAt: prompt.scheduledAt },
     'post /responses': buildResponse(prompt),
     'post /threads': { id: randomUUID(), subject: 'Subject', body: 'Body', photoKey: null },
-    'post /withdraw': { deleteData: false },
+    'post /withdraw': { deleteData: false, withdrawnAt: prompt.scheduledAt },
   };
 }
 
@@ -124,6 +125,19 @@ test.each([
 
   expect(result).toMatchObject({ status, body: { code } });
 });
+
+test.each(['application/json', 'application/x-www-form-urlencoded'])(
+  'accepts a call without a body that has the content type %s',
+  async contentType => {
+    const { accessToken } = await signInParticipant(api);
+
+    const result = await createAuthorizedClient(api, accessToken)
+      .post('/auth/sign-out')
+      .type(contentType);
+
+    expect(result.status).toBe(204);
+  }
+);
 
 test('documents the body of POST /responses on the OpenAPI page', async () => {
   const result = await api.http.get('/docs/json');
