@@ -1,5 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { CODE_RESEND_INTERVAL_SECONDS, MS_PER_DAY, SIGN_IN_CODE_LENGTH } from '@nosenote/domain';
+import {
+  CODE_RESEND_INTERVAL_SECONDS,
+  MS_PER_DAY,
+  MS_PER_SECOND,
+  SIGN_IN_CODE_LENGTH,
+} from '@nosenote/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { addSeconds } from 'date-fns/addSeconds';
 import { findParticipantByPhoneHash } from '../db/participants.js';
@@ -28,24 +33,29 @@ export function getResendTime(signInCode) {
   return addSeconds(signInCode.createdAt, CODE_RESEND_INTERVAL_SECONDS);
 }
 
+/** The age is absolute, so that a clock that was set back does not block the number for hours. */
+function isWithinResendInterval(signInCode, now) {
+  return Math.abs(now - signInCode.createdAt) < CODE_RESEND_INTERVAL_SECONDS * MS_PER_SECOND;
+}
+
 function enforceCodeLimits(recentCodes, now) {
   if (recentCodes.length >= MAX_CODES_PER_DAY) {
     const retryAt = addMilliseconds(recentCodes[MAX_CODES_PER_DAY - 1].createdAt, MS_PER_DAY);
     throw new RateLimitError(`A number gets ${MAX_CODES_PER_DAY} codes a day`, retryAt - now);
   }
   const [latestCode] = recentCodes;
-  if (latestCode && now < getResendTime(latestCode)) {
+  if (latestCode && isWithinResendInterval(latestCode, now)) {
     const message = `A number gets one code per ${CODE_RESEND_INTERVAL_SECONDS} s`;
     throw new RateLimitError(message, getResendTime(latestCode) - now);
   }
 }
 
 function storeCode({ config, db, clock }, { phoneE164, countryCode, language }, code) {
-  const now = clock.getNow();
   const phoneHash = computeKeyedHash(config, phoneE164);
   const codeHash = hashSignInCode(config, { phoneE164, code });
   return db.transaction(async trx => {
     await lockPhoneHash(trx, phoneHash);
+    const now = clock.getNow();
     const createdAfter = addMilliseconds(now, -MS_PER_DAY);
     enforceCodeLimits(await listSignInCodes(trx, { phoneHash, createdAfter }), now);
     return insertSignInCode(trx, { phoneHash, codeHash, countryCode, language, createdAt: now });

@@ -1,5 +1,5 @@
 import { jest } from '@jest/globals';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '@nosenote/domain';
+import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@nosenote/domain';
 import {
   createPhoneNumber,
   requestSignInCode,
@@ -68,6 +68,15 @@ test('returns 429 with the remaining seconds for a second request within 30 s', 
     body: { code: 'too_many_requests' },
     headers: { 'retry-after': '10' },
   });
+});
+
+test('sends a code after the server clock was set back', async () => {
+  await postCodeRequest();
+  api.clock.advanceBy(-MS_PER_HOUR);
+
+  const result = await postCodeRequest();
+
+  expect(result.status).toBe(204);
 });
 
 test('sends one SMS for concurrent requests', async () => {
