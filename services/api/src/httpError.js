@@ -29,3 +29,15 @@ export class RateLimitError extends HttpError {
     this.headers = { 'retry-after': Math.max(1, Math.ceil(retryAfterMs / MS_PER_SECOND)) };
   }
 }
+
+export class DeviceMovedError extends HttpError {
+  constructor(movedAt) {
+    super(401, 'device_moved', `The study moved to another device at ${movedAt.toISOString()}`);
+  }
+}
+
+export class PhotoNotFoundError extends HttpError {
+  constructor(photoKey) {
+    super(422, 'photo_not_found', `photoKey ${photoKey} is not a photo of this participant`);
+  }
+}

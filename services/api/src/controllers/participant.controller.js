@@ -1,10 +1,9 @@
-import { upsertDeviceReport } from '../db/deviceReports.js';
 import { deleteOnboardingParticipant } from '../db/participants.js';
 import { HttpError } from '../httpError.js';
 import { buildConsentStatement } from '../services/consent.js';
+import { recordDeviceReport } from '../services/deviceReports.js';
 import { applyParticipantUpdate } from '../services/participantUpdate.js';
 import { addPayout } from '../services/payout.js';
-import { requireConsent } from '../services/setupGuards.js';
 import { refreshStatus } from '../services/studyEnd.js';
 
 export async function getParticipant(request) {
@@ -31,16 +30,6 @@ export async function getConsent(request) {
 }
 
 export async function putDeviceReport(request, reply) {
-  const { db, clock } = request.server.context;
-  const { participant, body } = request;
-  requireConsent(participant);
-  // The report explains missed prompts, so it is not collected once the prompts have ended.
-  if (participant.status === 'onboarding' || participant.status === 'active') {
-    await upsertDeviceReport(db, {
-      ...body,
-      participantId: participant.id,
-      reportedAt: clock.getNow(),
-    });
-  }
+  await recordDeviceReport(request.server.context, request.participant.id, request.body);
   return reply.code(204).send();
 }

@@ -1,7 +1,7 @@
 import { TARGET_RESPONSE_COUNT } from '@nosenote/domain';
 import { listResponsesWithLocalTime } from '../db/responses.js';
 import { HttpError } from '../httpError.js';
-import { requireNoDeletionRequest } from '../services/deletionGuard.js';
+import { requireNoDeletionRequest } from '../services/participantGuards.js';
 import { addPayout } from '../services/payout.js';
 import { fetchPlan } from '../services/plan.js';
 import { recordPromptOpening } from '../services/promptTiming.js';

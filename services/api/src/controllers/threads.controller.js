@@ -1,6 +1,6 @@
 import { listMessages } from '../db/messages.js';
 import { listParticipantThreads, updateThread } from '../db/threads.js';
-import { requireConsent } from '../services/setupGuards.js';
+import { requireConsent } from '../services/participantGuards.js';
 import { addMessage, requireParticipantThread, startThread } from '../services/threads.js';
 
 export async function getThreads(request) {

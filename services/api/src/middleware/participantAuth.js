@@ -1,12 +1,6 @@
 import { findParticipantBySessionId } from '../db/sessions.js';
-import { HttpError } from '../httpError.js';
+import { DeviceMovedError, HttpError } from '../httpError.js';
 import { readSessionId } from '../services/tokens.js';
-
-export class DeviceMovedError extends HttpError {
-  constructor(movedAt) {
-    super(401, 'device_moved', `The study moved to another device at ${movedAt.toISOString()}`);
-  }
-}
 
 /**
  * Sets `request.participant` (the table row) and `request.session` (`{ id, movedAt }`). A session

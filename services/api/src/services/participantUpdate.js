@@ -2,8 +2,8 @@ import { isValidWakingWindow, parseEmailAddress } from '@nosenote/domain';
 import { updateParticipant } from '../db/participants.js';
 import { HttpError, ValidationError } from '../httpError.js';
 import { buildConsentStatement } from './consent.js';
+import { requireConsent, requireEligibility } from './participantGuards.js';
 import { replanForTimeZone, replanForWakingHours } from './replanning.js';
-import { requireConsent, requireEligibility } from './setupGuards.js';
 import { lockParticipantWithCurrentStatus } from './studyEnd.js';
 import { buildPreviousWakingWindows } from './wakingWindows.js';
 

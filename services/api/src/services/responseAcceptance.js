@@ -2,9 +2,8 @@ import { TARGET_RESPONSE_COUNT } from '@nosenote/domain';
 import { lockParticipant } from '../db/participants.js';
 import { findPrompt } from '../db/prompts.js';
 import { findSubmissionState, insertResponse } from '../db/responses.js';
-import { HttpError, NotFoundError } from '../httpError.js';
-import { DeviceMovedError } from '../middleware/participantAuth.js';
-import { requireNoDeletionRequest } from './deletionGuard.js';
+import { DeviceMovedError, HttpError, NotFoundError, PhotoNotFoundError } from '../httpError.js';
+import { requireNoDeletionRequest } from './participantGuards.js';
 import { assertStartedInTime } from './promptTiming.js';
 import { restorePrompt } from './replanning.js';
 import { endStudyAtTargetCount } from './studyEnd.js';
@@ -31,9 +30,7 @@ function assertResponseIsAcceptable(response, state, { movedAt }) {
   }
   assertStudyWasRunning(state, startedAt);
   assertStartedInTime({ id: promptId, scheduledAt: state.scheduledAt }, startedAt, receivedAt);
-  if (photoKey && !state.hasPhoto) {
-    throw new HttpError(422, 'photo_not_found', `photoKey ${photoKey} is not an uploaded photo`);
-  }
+  if (photoKey && !state.hasPhoto) throw new PhotoNotFoundError(photoKey);
 }
 
 /** Returns the submission state, with `isReplay`, or throws if `response` must be rejected. */

@@ -1,8 +1,8 @@
 import { getPromptDeadline, getPromptState } from '@nosenote/domain';
-import { lockParticipant, updateParticipant } from '../db/participants.js';
+import { updateParticipant } from '../db/participants.js';
 import { listPrompts, updatePrompts } from '../db/prompts.js';
 import { publishPushMessage } from '../db/pushMessages.js';
-import { NotFoundError } from '../httpError.js';
+import { lockExistingParticipant } from './participantGuards.js';
 import { hasReachedDayLimit, listCountedPrompts } from './planner.js';
 
 export function isPromptPending(prompt, now) {
@@ -28,8 +28,7 @@ async function markCompleted(trx, participantId, lastPrompt) {
 
 /** Locks and returns the participant, first completing a study whose last active day is over. */
 export async function lockParticipantWithCurrentStatus(trx, participantId, now) {
-  const participant = await lockParticipant(trx, participantId);
-  if (!participant) throw new NotFoundError('Participant', participantId);
+  const participant = await lockExistingParticipant(trx, participantId);
   const lastPrompt = await findEndedLastPrompt(trx, participant, now);
   return lastPrompt ? markCompleted(trx, participantId, lastPrompt) : participant;
 }

@@ -7,8 +7,8 @@ import {
 import { lockParticipant } from '../db/participants.js';
 import { publishPushMessage } from '../db/pushMessages.js';
 import { findParticipantThread, insertThreadIfAbsent, updateThread } from '../db/threads.js';
-import { HttpError, NotFoundError, ValidationError } from '../httpError.js';
-import { requireNoDeletionRequest } from './deletionGuard.js';
+import { HttpError, NotFoundError, PhotoNotFoundError, ValidationError } from '../httpError.js';
+import { lockExistingParticipant, requireNoDeletionRequest } from './participantGuards.js';
 
 // A `message` parameter is `{ id, author, body }`, with `photoKey` or `teamMemberId` if it has one.
 
@@ -21,10 +21,7 @@ export async function requireParticipantThread(db, participantId, threadId) {
 async function assertPhotoIsAttachable(trx, thread, photoKey) {
   requireNoDeletionRequest(thread);
   const photo = await lockAttachment(trx, { participantId: thread.participantId, photoKey });
-  if (!photo) {
-    const message = `photoKey ${photoKey} is not a photo of this participant`;
-    throw new HttpError(422, 'photo_not_found', message);
-  }
+  if (!photo) throw new PhotoNotFoundError(photoKey);
 }
 
 /** Resolves to false, and changes nothing, if `message` is a replay. */
@@ -57,9 +54,7 @@ async function appendMessage(trx, thread, message) {
 export async function startThread({ db, clock }, participantId, { subject, ...message }) {
   if (!subject.trim()) throw new ValidationError('body/subject must not be blank');
   return db.transaction(async trx => {
-    const participant = await lockParticipant(trx, participantId);
-    if (!participant) throw new NotFoundError('Participant', participantId);
-
+    const participant = await lockExistingParticipant(trx, participantId);
     const createdAt = clock.getNow();
     await insertThreadIfAbsent(trx, {
       id: message.id,

@@ -37,6 +37,12 @@ async function createTruncatedJpeg() {
   return jpeg.subarray(0, jpeg.length / 2);
 }
 
+async function insertPhotoRows(rowCount) {
+  const photo = { participantId: participant.id, createdAt: api.clock.getNow() };
+  const photos = Array.from({ length: rowCount }, () => ({ ...photo, photoKey: randomUUID() }));
+  await api.db('photos').insert(photos);
+}
+
 describe('the stored file', () => {
   // The gravity is the stored corner that each EXIF orientation displays at the top left.
   test.each([
@@ -149,13 +155,17 @@ test('does not acknowledge a photo whose file could not be written', async () =>
   expect(await api.db('photos')).toEqual([]);
 });
 
+test('accepts one of several concurrent uploads after 199', async () => {
+  await insertPhotoRows(199);
+  const jpeg = await createJpeg();
+
+  const results = await Promise.all([1, 2, 3].map(() => postPhoto(api, participant, jpeg)));
+
+  expect(results.map(result => result.status).sort()).toEqual([201, 429, 429]);
+});
+
 describe('after 200 uploads', () => {
-  beforeEach(async () => {
-    const photo = { participantId: participant.id, createdAt: api.clock.getNow() };
-    const photos = Array.from({ length: 199 }, () => ({ ...photo, photoKey: randomUUID() }));
-    await api.db('photos').insert(photos);
-    await uploadPhoto(api, participant);
-  });
+  beforeEach(() => insertPhotoRows(200));
 
   test('returns 429 for the rest of the 24 hours', async () => {
     api.clock.advanceBy(23 * MS_PER_HOUR);
