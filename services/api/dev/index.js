@@ -1,6 +1,4 @@
 import { mkdir } from 'node:fs/promises';
-import cors from '@fastify/cors';
-import { API_VERSION_HEADER } from '@nosenote/domain';
 import { buildApp } from '../src/app.js';
 import { connectDatabase } from '../src/db/connection.js';
 import { createPhotoStorage } from '../src/gateways/photoStorage.js';
@@ -10,19 +8,8 @@ import { readDevConfig } from './config.js';
 import { createDatabaseIfMissing } from './databases.js';
 import { registerDevRoutes } from './devRoutes.js';
 import { createFakeMailGateway, createFakeSmsGateway } from './fakeGateways.js';
+import { registerPreviewAccess } from './previewAccess.js';
 import { seedDatabase } from './seed/index.js';
-
-// The preview is served from another port. Production has no cross-origin client.
-const PREVIEW_CORS_OPTIONS = {
-  origin: /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/,
-  methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],
-  exposedHeaders: [API_VERSION_HEADER, 'retry-after'],
-};
-
-/** A browser cannot set a WebSocket's headers, so the preview sends its token as the subprotocol. */
-function copySubprotocolToAuthorization({ headers }) {
-  headers.authorization ??= `Bearer ${headers['sec-websocket-protocol']}`;
-}
 
 function printSms({ to, text }) {
   console.log(`SMS to ${to}: ${text}`);
@@ -42,10 +29,8 @@ await runEntryPoint(async () => {
     smsGateway: createFakeSmsGateway({ onSend: printSms }),
     mailGateway: createFakeMailGateway(),
     photoStorage: createPhotoStorage(config.photoDirectory),
+    extensions: [registerPreviewAccess, registerDevRoutes],
   });
-  app.register(cors, PREVIEW_CORS_OPTIONS);
-  app.server.prependListener('upgrade', copySubprotocolToAuthorization);
-  app.register(registerDevRoutes);
   await seedDatabase(app.context, { hasParticipants: process.env.SEED_PARTICIPANTS !== 'false' });
 
   await app.listen({ host: config.host, port: config.port });

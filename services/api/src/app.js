@@ -19,9 +19,18 @@ const MAX_JSON_BODY_BYTES = 64 * 1024;
 
 /**
  * Builds the Fastify application without listening. Handlers reach the dependencies as
- * `request.server.context` and pass that object to services as their first argument.
+ * `request.server.context` and pass that object to services as their first argument. Each of
+ * `extensions` is called with the application before the routes are added, so its hooks run first.
  */
-export async function buildApp({ config, db, clock, smsGateway, mailGateway, photoStorage }) {
+export async function buildApp({
+  config,
+  db,
+  clock,
+  smsGateway,
+  mailGateway,
+  photoStorage,
+  extensions = [],
+}) {
   const app = Fastify({
     logger: buildLoggerOptions(config),
     bodyLimit: MAX_JSON_BODY_BYTES,
@@ -55,6 +64,9 @@ export async function buildApp({ config, db, clock, smsGateway, mailGateway, pho
   await registerRateLimit(app);
   await registerWebSocket(app);
   await registerOpenApi(app, API_VERSION);
+  for (const registerExtension of extensions) {
+    await registerExtension(app);
+  }
   app.register(registerRoutes);
   return app;
 }
