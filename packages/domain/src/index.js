@@ -2,6 +2,7 @@ export * from './constants.js';
 export * from './digits.js';
 export * from './emailAddress.js';
 export * from './languages.js';
+export * from './money.js';
 export * from './payout.js';
 export * from './phoneNumber.js';
 export * from './promptState.js';

@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE, parseClockTime } from '@nosenote/domain';
+import { formatMoney, MS_PER_MINUTE, parseClockTime } from '@nosenote/domain';
 
 const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' };
 const DATE_OPTIONS = { year: 'numeric', month: 'short', day: 'numeric' };
@@ -14,14 +14,6 @@ export function createFormatters({ language, timeZone }) {
     return new Intl.DateTimeFormat(language, { timeZone, ...options }).format(new Date(instant));
   }
 
-  function formatMoney(amount, currency) {
-    const fractionOptions = Number.isInteger(amount) && {
-      minimumFractionDigits: 0,
-      maximumFractionDigits: 0,
-    };
-    return formatNumber(amount, { style: 'currency', currency, ...fractionOptions });
-  }
-
   function formatClockTime(clockTime) {
     const msSinceMidnight = parseClockTime(clockTime) * MS_PER_MINUTE;
     return formatInstant(msSinceMidnight, { ...TIME_OPTIONS, timeZone: 'UTC' });
@@ -29,8 +21,8 @@ export function createFormatters({ language, timeZone }) {
 
   return {
     formatNumber,
-    formatMoney,
     formatClockTime,
+    formatMoney: (amount, currency) => formatMoney(amount, currency, language),
     formatPercent: fraction => formatNumber(fraction, { style: 'percent' }),
     formatTime: instant => formatInstant(instant, TIME_OPTIONS),
     formatDate: instant => formatInstant(instant, DATE_OPTIONS),

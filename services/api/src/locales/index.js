@@ -31,8 +31,3 @@ export function getTranslator(language) {
 export function interpolateText(template, values) {
   return template.replace(/{{(\w+)}}/g, (placeholder, name) => values[name] ?? placeholder);
 }
-
-export function formatMoney(amount, currency, language) {
-  const options = { style: 'currency', currency, trailingZeroDisplay: 'stripIfInteger' };
-  return new Intl.NumberFormat(language, options).format(amount);
-}

@@ -1,8 +1,8 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { DEFAULT_LANGUAGE } from '@nosenote/domain';
+import { DEFAULT_LANGUAGE, formatMoney } from '@nosenote/domain';
 import { ConfigError } from '../config.js';
-import { formatMoney, interpolateText } from '../locales/index.js';
+import { interpolateText } from '../locales/index.js';
 
 /** Reads each `<version>/<language>.json` into `{ [version]: { [language]: sections } }`. */
 export async function loadConsentStatements({ consentDirectory, consentVersion }) {

@@ -1,5 +1,5 @@
-import { getTextDirection } from '@nosenote/domain';
-import { formatMoney, getTranslator } from '../locales/index.js';
+import { formatMoney, getTextDirection } from '@nosenote/domain';
+import { getTranslator } from '../locales/index.js';
 
 const HTML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
 

@@ -9,10 +9,3 @@ test('formats an instant in the given time zone', () => {
 test('formats a wall-clock time without a zone conversion', () => {
   expect(formatters.formatClockTime('22:05')).toBe('22:05');
 });
-
-test.each([
-  [20, '20\u00a0€'],
-  [7.5, '7,50\u00a0€'],
-])('formats the amount %d as %s', (amount, expectedText) => {
-  expect(formatters.formatMoney(amount, 'EUR')).toBe(expectedText);
-});
