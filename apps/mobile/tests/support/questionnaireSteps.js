@@ -93,3 +93,7 @@ export function freezeClock({ device, clock }, instant) {
   const instantMs = new Date(instant).getTime();
   device.clock.getNowMs = () => clock.convertToDeviceMs(instantMs);
 }
+
+export function findCountdown(time) {
+  return screen.findByText(`\u2066${time}\u2069 left`);
+}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useIsFirstPromptTomorrow } from '../../hooks/useIsFirstPromptTomorrow';
 import { usePermissions } from '../../hooks/usePermissions';
 import { usePrompts } from '../../hooks/usePrompts';
 import { AppText } from '../common/AppText';
@@ -13,6 +14,9 @@ export function PromptState() {
   const { openPrompt } = usePrompts();
   const permissions = usePermissions();
   const canNotify = permissions.notifications === 'granted';
+  const waitingTitle = useIsFirstPromptTomorrow()
+    ? t('home.waiting.firstPromptTomorrow')
+    : t('home.waiting.title');
 
   return (
     <>
@@ -25,7 +29,7 @@ export function PromptState() {
       )}
       {canNotify && permissions.exactAlarms === false && <NotificationStatus />}
       {canNotify && !openPrompt && (
-        <StatusCard icon="hourglass-outline" title={t('home.waiting.title')}>
+        <StatusCard icon="hourglass-outline" title={waitingTitle}>
           <AppText variant="label" tone="secondary">
             {t('home.waiting.body')}
           </AppText>

@@ -1,8 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { iconSizes, radii, spacing } from '../../../styles/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCountdown } from '../../hooks/useCountdown';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
+import { isolateLeftToRight } from '../../utils/bidi';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
@@ -10,8 +13,11 @@ import { Icon } from '../common/Icon';
 const MAX_FONT_SCALE = 2;
 
 export function CountdownBadge({ deadlineMs, style }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { text, accessibilityLabel, isLastMinute } = useCountdown(deadlineMs);
+  const time = isolateLeftToRight(text);
   const color = isLastMinute ? colors.error : colors.text;
   useAnnouncement(isLastMinute ? accessibilityLabel : null);
 
@@ -22,15 +28,18 @@ export function CountdownBadge({ deadlineMs, style }) {
       aria-label={accessibilityLabel}
       style={[styles.badge, { backgroundColor: colors.card }, style]}
     >
-      <Icon name={isLastMinute ? 'alarm' : 'time-outline'} size={iconSizes.small} color={color} />
+      <Icon
+        name={isLastMinute ? 'hourglass' : 'hourglass-outline'}
+        size={iconSizes.small}
+        color={color}
+      />
       <AppText
         variant="label"
         isBold
-        isLeftToRight
         maxFontScale={MAX_FONT_SCALE}
         style={[styles.time, { color }]}
       >
-        {text}
+        {isLargeText ? time : t('home.open.timeLeft', { time })}
       </AppText>
     </View>
   );

@@ -1,15 +1,16 @@
 import { MS_PER_MINUTE } from '@nosenote/domain';
 import { screen } from '@testing-library/react-native';
 import { answerPrompt, completeDraft } from '../../../support/participants';
-import { FIRST_QUESTION, freezeClock, openHome } from '../../../support/questionnaireSteps';
+import {
+  findCountdown,
+  FIRST_QUESTION,
+  freezeClock,
+  openHome,
+} from '../../../support/questionnaireSteps';
 import { findHeading, pressButton } from '../../../support/renderApp';
 import { queryDatabase } from '../../../support/testApi';
 import { moveToPrompt, resumeApp, setClocks } from '../../../support/testDevice';
 import { createReplyGate } from '../../../support/testTransport';
-
-function findCountdown(time) {
-  return screen.findByText(`\u2066${time}\u2069 left`);
-}
 
 function freezeClockAfterPrompt(services, prompt, minutesAfter) {
   freezeClock(services, Date.parse(prompt.scheduledAt) + minutesAfter * MS_PER_MINUTE);
@@ -20,6 +21,12 @@ test('shows no time of day while waiting for the first prompt', async () => {
 
   expect(await findHeading('Waiting for the next prompt')).toBeOnTheScreen();
   expect(screen.queryByText(/\d:\d\d/)).toBeNull();
+});
+
+test("announces tomorrow's first prompt after an enrolment at the end of the day", async () => {
+  await openHome({ now: '2027-02-01T21:00:00Z', wakeEnd: '21:00' });
+
+  expect(await findHeading('Your first prompt comes tomorrow')).toBeOnTheScreen();
 });
 
 test('opens the questionnaire of a prompt that falls due', async () => {

@@ -9,7 +9,7 @@ describe('the first-day explanation', () => {
   test('is shown before the first response', async () => {
     await openHome({ now: '2027-02-01T21:00:00Z' });
 
-    expect(await screen.findByText(/4 prompts a day.*may come tomorrow/)).toBeOnTheScreen();
+    expect(await screen.findByText('You get 4 prompts a day.')).toBeOnTheScreen();
   });
 
   test('is removed by the first response', async () => {

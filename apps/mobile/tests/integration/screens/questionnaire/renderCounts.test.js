@@ -1,9 +1,10 @@
 import { MS_PER_MINUTE } from '@nosenote/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { FakePager } from '../../../../dev/fakes/components/FakePager';
 import {
   emitSliderEvent,
+  findCountdown,
   freezeClock,
   openQuestionnaireAtStep,
 } from '../../../support/questionnaireSteps';
@@ -34,7 +35,7 @@ beforeEach(async () => {
 
 async function showElapsedMinutes(elapsedMinutes) {
   freezeClock(services, Date.parse(getDraft(services).startedAt) + elapsedMinutes * MS_PER_MINUTE);
-  await screen.findByText(`0${10 - elapsedMinutes}:00`);
+  await findCountdown(`0${10 - elapsedMinutes}:00`);
 }
 
 function dragToMaximum() {
