@@ -2,6 +2,7 @@ const SHARED_COLORS = {
   primaryGradient: ['#F7BA53', '#F7A053'],
   primary: '#F7BA53',
   onPrimary: '#3E3E3E',
+  onScrim: '#FFFFFF',
 };
 
 /** Color tokens by color scheme. Each text color has a contrast of 4.5 on each background. */

@@ -10,10 +10,10 @@ export function renderHeaderlessLayout({ children }) {
   return <ScreenFrame>{children}</ScreenFrame>;
 }
 
-export function renderTabLayout({ options, children }) {
+export function renderTabLayout({ route, options, children }) {
   return (
     <ScreenFrame hasTabBar>
-      <Header title={options.headerTitle ?? options.title} />
+      <Header title={options.headerTitle ?? options.title} hasBrandMark={route.name === 'Home'} />
       {children}
     </ScreenFrame>
   );

@@ -43,6 +43,7 @@ export function AppText({
   return (
     <Text
       accessibilityLanguage={language ?? appLanguage}
+      lineBreakStrategyIOS="hangul-word"
       style={[
         getFontStyle({
           variant,

@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_CONTROL_SIZE, spacing } from '../../../styles/layout';
 import { AppText } from './AppText';
+import { BrandMark } from './BrandMark';
 import { IconButton } from './IconButton';
 
 // The header does not scroll, so its title must leave room for the content.
 const MAX_TITLE_FONT_SCALE = 1.5;
+const BRAND_MARK_SIZE = 36;
 
 /** Replaces the native header, which truncates its title. `children` follow the title. */
-export function Header({ title, onBack, onClose, children }) {
+export function Header({ title, hasBrandMark = false, onBack, onClose, children }) {
   const { t } = useTranslation();
   const hasButton = Boolean(onBack ?? onClose);
 
@@ -25,6 +27,7 @@ export function Header({ title, onBack, onClose, children }) {
       {onClose && (
         <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
       )}
+      {hasBrandMark && <BrandMark size={BRAND_MARK_SIZE} />}
       {Boolean(title) && (
         <AppText
           role="heading"
@@ -44,11 +47,10 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
     minHeight: MIN_CONTROL_SIZE + spacing.sm,
     paddingBottom: spacing.xs,
   },
-  withButton: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
-  withoutButton: { paddingHorizontal: spacing.base, paddingTop: spacing.base },
+  withButton: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  withoutButton: { gap: spacing.md, paddingHorizontal: spacing.base, paddingTop: spacing.base },
   title: { flex: 1 },
 });

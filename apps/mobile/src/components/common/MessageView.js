@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
 
 const ICON_CIRCLE_SIZE = 80;
+const MAX_TEXT_WIDTH = 320;
 
 /** An empty state or an outcome, centered in the free space, with `children` below the text. */
 export function MessageView({ icon, title, body, children }) {
@@ -38,5 +39,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   iconRing: { alignSelf: 'center', padding: spacing.base, borderRadius: radii.round },
-  texts: { gap: spacing.sm },
+  texts: { alignSelf: 'center', gap: spacing.sm, width: '100%', maxWidth: MAX_TEXT_WIDTH },
 });

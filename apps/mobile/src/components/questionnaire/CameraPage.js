@@ -52,7 +52,7 @@ export function CameraPage({ stepNavigation, hasPhoto, onClose }) {
     <StepPage
       step="photo"
       stepNavigation={stepNavigation}
-      hint={t('questionnaire.photo.reminder')}
+      hint={missingReason ? null : t('questionnaire.photo.reminder')}
       primaryButton={getPrimaryButton()}
     >
       {missingReason ? (

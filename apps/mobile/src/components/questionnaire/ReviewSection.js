@@ -37,6 +37,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     marginBottom: -spacing.sm,
+    // The answer overlaps the bottom of the edit button, and must not receive its taps.
+    zIndex: 1,
   },
   // Aligns the label with the card's content while the touch target keeps its padding.
   editButton: { marginHorizontal: -spacing.md },

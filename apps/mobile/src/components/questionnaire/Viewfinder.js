@@ -27,11 +27,12 @@ export function Viewfinder({ camera }) {
         </View>
       )}
       <IconButton
-        icon="camera-reverse-outline"
+        icon="sync"
+        color={colors.onScrim}
         accessibilityLabel={switchLabel}
         isDisabled={status !== 'ready'}
         onPress={switchLens}
-        style={[styles.switchButton, { backgroundColor: colors.card }]}
+        style={[styles.switchButton, { backgroundColor: colors.scrim }]}
       />
     </PhotoFrame>
   );
@@ -39,5 +40,5 @@ export function Viewfinder({ camera }) {
 
 const styles = StyleSheet.create({
   camera: { flex: 1 },
-  switchButton: { position: 'absolute', bottom: spacing.md, end: spacing.md },
+  switchButton: { position: 'absolute', top: spacing.sm, end: spacing.sm },
 });

@@ -9,7 +9,11 @@ import { getAwardAmount, getAwardState } from '../../utils/awards';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
-const UNEARNED_APPEARANCE = { icon: 'ellipse-outline', colorToken: 'border', tone: 'secondary' };
+const UNEARNED_APPEARANCE = {
+  icon: 'lock-closed-outline',
+  colorToken: 'border',
+  tone: 'secondary',
+};
 const APPEARANCES_BY_STATE = {
   none: { icon: 'alert-circle', colorToken: 'accent', tone: 'accent' },
   owed: { icon: 'checkmark-circle', colorToken: 'success', tone: 'success' },
