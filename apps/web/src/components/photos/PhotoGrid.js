@@ -15,6 +15,7 @@ function PhotoTile({ photo }) {
       <PhotoThumbnail
         photoKey={photoKey}
         label={`Photo by ${formatShortId(participantId)}, ${formatDateTime(createdAt)}`}
+        isRemovable
       />
       <div className="photo-actions">
         <ParticipantLink participantId={participantId} />
