@@ -1,0 +1,58 @@
+import { clickButton, getRows } from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('countries');
+});
+
+async function saveBaseAmount(page, countryName, text) {
+  await clickButton(getRows(page, countryName), 'Edit payment');
+  await page.getByLabel('Base amount').fill(text);
+  await clickButton(page, 'Save');
+}
+
+test('adds a country', async ({ page }) => {
+  await clickButton(page, 'Add country');
+
+  await page.getByLabel('Country', { exact: true }).selectOption('Sweden');
+  await page.getByLabel('Currency').selectOption('SEK');
+  await page.getByLabel('Base amount').fill('200');
+  await page.getByLabel('Bonus amount').fill('100');
+  await page.getByLabel('Open recruitment now').check();
+  await clickButton(page, 'Save');
+
+  await expect(getRows(page, 'Sweden').getByRole('cell')).toContainText([
+    'Open',
+    'SEK 200.00',
+    'SEK 100.00',
+  ]);
+});
+
+test('closes recruitment after confirmation', async ({ page }) => {
+  await clickButton(getRows(page, 'Japan'), 'Close recruitment');
+  await clickButton(page.getByRole('dialog'), 'Close recruitment');
+
+  await expect(getRows(page, 'Japan')).toContainText('Closed');
+});
+
+for (const { countryName, text, expected } of [
+  { countryName: 'Germany', text: ' 12,50 ', expected: 'EUR 12.50' },
+  { countryName: 'Japan', text: '４ ０００', expected: 'JPY 4,000' },
+]) {
+  test(`reads the amount "${text}" as ${expected}`, async ({ page }) => {
+    await saveBaseAmount(page, countryName, text);
+
+    await expect(getRows(page, countryName)).toContainText(expected);
+  });
+}
+
+for (const { countryName, text, expected } of [
+  { countryName: 'Germany', text: '€20', expected: 'without symbols' },
+  { countryName: 'Japan', text: '4,000', expected: 'JPY has no decimal places' },
+]) {
+  test(`rejects the amount "${text}" with its cause`, async ({ page }) => {
+    await saveBaseAmount(page, countryName, text);
+
+    await expect(page.getByRole('alert')).toContainText(expected);
+  });
+}
