@@ -3,7 +3,7 @@ import { useTheme } from '../../hooks/useTheme';
 
 const SIZE = 88;
 const SCENT_LINES_PATH = 'M34 28c-11 16 11 28 0 44M50 28c-11 16 11 28 0 44M66 28c-11 16 11 28 0 44';
-const SLASH_PATH = 'M21 32L79 68';
+const SLASH_PATH = 'M25 30L75 70';
 
 /** Both answers get the same shape, size and color, so that neither looks preferred. */
 export function SmellIllustration({ hasSmell }) {
@@ -14,6 +14,7 @@ export function SmellIllustration({ hasSmell }) {
       <Circle cx={50} cy={50} r={50} fill={colors.primary} />
       <G fill="none" stroke={colors.onPrimary} strokeWidth={4} strokeLinecap="round">
         <Path d={SCENT_LINES_PATH} />
+        {!hasSmell && <Path d={SLASH_PATH} stroke={colors.primary} strokeWidth={10} />}
         {!hasSmell && <Path d={SLASH_PATH} />}
       </G>
     </Svg>

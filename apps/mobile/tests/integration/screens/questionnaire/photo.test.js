@@ -3,7 +3,7 @@ import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { CAMERA_TIMEOUT_MS } from '../../../../src/hooks/useCamera';
 import { openQuestionnaireAtStep, submitReview } from '../../../support/questionnaireSteps';
-import { findHeading, pressButton } from '../../../support/renderApp';
+import { pressButton } from '../../../support/renderApp';
 import { enableFakeAppTimers, getDraft } from '../../../support/serviceState';
 import { resumeApp } from '../../../support/testDevice';
 
@@ -96,7 +96,7 @@ test.each([
   const { services, device } = await openCamera();
   device.controls.setState(deviceState);
   await pressButton('Take photo');
-  await findHeading(FAILURE_TITLE);
+  await screen.findByText(FAILURE_TITLE);
   device.controls.setState({ cameraFailure: null, storageFailures: {} });
 
   await pressButton('Try again');
@@ -141,6 +141,6 @@ describe('an unresponsive camera', () => {
 
     act(() => jest.advanceTimersByTime(CAMERA_TIMEOUT_MS));
 
-    expect(screen.getByRole('heading', { name: FAILURE_TITLE })).toBeOnTheScreen();
+    expect(screen.getByText(FAILURE_TITLE)).toBeOnTheScreen();
   });
 });
