@@ -1,5 +1,5 @@
 import { seedParticipants } from '@nosenote/api/dev/seed/participants.js';
-import { insertThread } from '@nosenote/api/tests/support/threadRows.js';
+import { insertThread } from '@nosenote/api/tests/support/threads.js';
 import { createPhoneNumber } from '../../support/previewDriver.js';
 
 const DEVICE_REPORT = {
