@@ -15,15 +15,22 @@ function convertToSnakeCase(name) {
   return name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
 
+// Every column of every row is converted, and the set of column names is small.
+const camelCaseNames = new Map();
+
 function convertToCamelCase(name) {
-  return name.replace(/_([a-z])/g, (match, letter) => letter.toUpperCase());
+  if (!camelCaseNames.has(name)) {
+    const camelCaseName = name.replace(/_([a-z])/g, (match, letter) => letter.toUpperCase());
+    camelCaseNames.set(name, camelCaseName);
+  }
+  return camelCaseNames.get(name);
 }
 
 function convertRow(row) {
   if (typeof row !== 'object' || row === null || row instanceof Date) return row;
   const convertedRow = {};
-  for (const [name, value] of Object.entries(row)) {
-    convertedRow[convertToCamelCase(name)] = value;
+  for (const name of Object.keys(row)) {
+    convertedRow[convertToCamelCase(name)] = row[name];
   }
   return convertedRow;
 }
@@ -36,6 +43,9 @@ function convertResult(result) {
 /**
  * Creates the knex instance. Identifiers and row keys are camelCase in JavaScript and snake_case
  * in SQL, and `db.raw` resolves to rows like any other query.
+ *
+ * A frequent query adds `.options({ name })`, which makes it a prepared statement that PostgreSQL
+ * does not plan again for each call. Its SQL text must be the same in every call.
  */
 export function connectDatabase(databaseUrl) {
   return knex({

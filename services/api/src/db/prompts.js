@@ -7,7 +7,8 @@ export function listPrompts(db, participantId) {
     })
     .where({ 'prompts.participantId': participantId, cancelledAt: null })
     .orderBy('scheduledAt')
-    .select('prompts.*', { isAnswered: db.raw('responses.id IS NOT NULL') });
+    .select('prompts.*', { isAnswered: db.raw('responses.id IS NOT NULL') })
+    .options({ name: 'listPrompts' });
 }
 
 export function findPrompt(db, { id, participantId }) {

@@ -8,11 +8,13 @@ export function findUnexpiredSession(db, { refreshTokenHash, now }) {
 }
 
 /** Returns the participant's row with the session's `movedAt` added. */
-export function findParticipantBySessionId(db, sessionId) {
-  return db('sessions')
-    .join('participants', 'participants.id', 'sessions.participantId')
-    .where('sessions.id', sessionId)
-    .first('participants.*', 'sessions.movedAt');
+export async function findParticipantBySessionId(db, sessionId) {
+  const sql = `
+    SELECT participants.*, sessions.moved_at
+    FROM sessions JOIN participants ON participants.id = sessions.participant_id
+    WHERE sessions.id = ?`;
+  const [row] = await db.raw(sql, [sessionId]).options({ name: 'findParticipantBySessionId' });
+  return row;
 }
 
 export function markSessionsMoved(db, participantId, movedAt) {
