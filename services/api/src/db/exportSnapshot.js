@@ -1,8 +1,6 @@
 import pg from 'pg';
 import { to as copyTo } from 'pg-copy-streams';
 
-const FETCH_ROW_COUNT = 1000;
-
 /**
  * Opens a read-only snapshot that runs knex queries. It has a connection outside the pool, so
  * slow downloads cannot use up the connections that participants' calls need.
@@ -19,16 +17,19 @@ export async function openSnapshot(databaseUrl) {
     return client.query(copyTo(`COPY (${query}) TO STDOUT (FORMAT csv, HEADER)`));
   }
 
-  /** Yields the rows of a last query. The early commit keeps a slow reader from blocking VACUUM. */
-  async function* commitAndReadRows(query) {
+  /**
+   * Yields the rows of a last query, in arrays of at most `batchSize`. The early commit keeps a
+   * slow reader from blocking VACUUM.
+   */
+  async function* commitAndReadBatches(query, batchSize) {
     await client.query(`DECLARE snapshot_rows CURSOR WITH HOLD FOR ${query}`);
     await client.query('COMMIT');
     let result;
     do {
-      result = await client.query(`FETCH ${FETCH_ROW_COUNT} FROM snapshot_rows`);
-      yield* result.rows;
-    } while (result.rowCount === FETCH_ROW_COUNT);
+      result = await client.query(`FETCH ${batchSize} FROM snapshot_rows`);
+      yield result.rows;
+    } while (result.rowCount === batchSize);
   }
 
-  return { copyAsCsv, commitAndReadRows, close: () => client.end() };
+  return { copyAsCsv, commitAndReadBatches, close: () => client.end() };
 }

@@ -7,6 +7,8 @@ import { generateZipArchive } from './zipArchive.js';
 
 const TABLES = [PROMPT_TABLE, PARTICIPANT_TABLE, DELETED_PARTICIPANT_TABLE];
 const BYTE_ORDER_MARK = '\ufeff';
+// The files of one batch are read concurrently and are in memory together.
+const PHOTO_BATCH_SIZE = 16;
 
 async function* generateCsv(snapshot, query) {
   yield BYTE_ORDER_MARK;
@@ -14,12 +16,16 @@ async function* generateCsv(snapshot, query) {
 }
 
 /** A photo can be removed during a long download. It is then listed instead of included. */
-async function* generatePhotoFiles(photoStorage, photoRows) {
+async function* generatePhotoFiles(photoStorage, rowBatches) {
   const missingNames = [];
-  for await (const { key, name } of photoRows) {
-    const content = await photoStorage.readPhoto(key);
-    if (content) yield { name, content };
-    else missingNames.push(name);
+  for await (const rows of rowBatches) {
+    const files = await Promise.all(
+      rows.map(async ({ key, name }) => ({ name, content: await photoStorage.readPhoto(key) }))
+    );
+    for (const file of files) {
+      if (file.content) yield file;
+      else missingNames.push(file.name);
+    }
   }
   if (missingNames.length > 0) {
     yield { name: 'missing_photos.txt', content: [`${missingNames.join('\n')}\n`] };
@@ -43,7 +49,8 @@ async function* generateFiles({ config, db, photoStorage }, { scope, includePhot
       .from(PROMPT_TABLE.selectRows(db, { scope, now }).as('rows'))
       .whereNotNull('photoKey')
       .select({ key: 'photoKey', name: db.raw(PHOTO_FILE_SQL) });
-    yield* generatePhotoFiles(photoStorage, snapshot.commitAndReadRows(photoQuery));
+    const rowBatches = snapshot.commitAndReadBatches(photoQuery, PHOTO_BATCH_SIZE);
+    yield* generatePhotoFiles(photoStorage, rowBatches);
   } finally {
     await snapshot.close();
   }

@@ -3,7 +3,11 @@ import { generateExportArchive } from '../../../src/export/exportArchive.js';
 import { parseExportArchive } from '../../support/exportArchive.js';
 import { downloadExport } from '../../support/exportDownload.js';
 import { uploadPhoto } from '../../support/photos.js';
-import { createParticipantWithOpenPrompt, postResponse } from '../../support/study.js';
+import {
+  answerPrompts,
+  createParticipantWithOpenPrompt,
+  postResponse,
+} from '../../support/study.js';
 import { setUpTestApi } from '../../support/testApi.js';
 
 const api = setUpTestApi();
@@ -59,6 +63,14 @@ test('includes the stored photo at the path in photo_file', async () => {
   expect(files[tables['prompts.csv'][0].photo_file]).toEqual(
     await api.photoStorage.readPhoto(photoKey)
   );
+});
+
+test.each([16, 17])('includes all of %i photos, which are read 16 at a time', async photoCount => {
+  await answerPrompts(api, participant, photoCount - 1, { photoKey });
+
+  const { files } = await downloadExport(api, { includePhotos: true });
+
+  expect(Object.keys(files).filter(name => name.endsWith('.jpg'))).toHaveLength(photoCount);
 });
 
 test('omits a photo that belongs to no response', async () => {
