@@ -25,12 +25,21 @@ function assertAmountFitsCurrency(amount, currency) {
   }
 }
 
+/** The consent statement promises both awards, and no gift card could settle an award of 0. */
+function assertAwardsArePayable({ baseAmount, bonusAmount }) {
+  if (baseAmount === 0 || bonusAmount === 0) {
+    const message = 'baseAmount and bonusAmount of an open country must be greater than 0';
+    throw new HttpError(400, 'invalid_amount', message);
+  }
+}
+
 /** Adds or changes a recruiting country. Enrolled participants keep their own amounts. */
 export async function saveCountry({ db, clock }, admin, { code, ...settings }) {
   assertCountryExists(code);
   assertCurrencyExists(settings.currency);
   assertAmountFitsCurrency(settings.baseAmount, settings.currency);
   assertAmountFitsCurrency(settings.bonusAmount, settings.currency);
+  if (settings.open) assertAwardsArePayable(settings);
   return db.transaction(async trx => {
     const auditEvent = { action: 'country_changed', countryCode: code, details: settings };
     await recordAuditEvent({ db: trx, clock }, admin, auditEvent);

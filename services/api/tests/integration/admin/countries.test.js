@@ -41,6 +41,8 @@ test.each([
   ['invalid_country', 'UK', {}],
   ['invalid_currency', 'FR', { currency: 'EUO' }],
   ['invalid_amount', 'JP', { currency: 'JPY', baseAmount: 3.5 }],
+  ['invalid_amount', 'FR', { baseAmount: 0 }],
+  ['invalid_amount', 'FR', { bonusAmount: 0 }],
   ['validation_failed', 'FR', { bonusAmount: -1 }],
   ['validation_failed', 'FR', { bonusAmount: 1e20 }],
 ])('returns %s for %s with %j', async (expectedCode, code, fields) => {
