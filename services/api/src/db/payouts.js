@@ -8,17 +8,23 @@ const OWED_AMOUNT_SQL = `
   CASE WHEN ${IS_BASE_UNSENT_SQL} THEN base_amount ELSE 0 END
   + CASE WHEN ${IS_BONUS_UNSENT_SQL} THEN bonus_amount ELSE 0 END`;
 
-/** The SQL form of the state `owed` of getPayoutState. A deletion request does not hide it. */
-function selectOwedParticipants(db, scope) {
+/** Selects those with an earned award that is neither sent nor waived, deletion requests included. */
+function selectUnpaidParticipants(db, scope) {
   return db('participants')
     .modify(applyCountryScope, scope)
     .where({ paymentChoice: 'giftcard' })
-    .whereNotNull('payoutEmail')
     .whereRaw(`(${IS_BASE_UNSENT_SQL} OR ${IS_BONUS_UNSENT_SQL})`);
 }
 
-export function fetchOwedParticipantPage(db, scope, { cursor, limit }) {
-  const query = selectOwedParticipants(db, scope).select('*');
+/** The SQL form of the state `owed` of getPayoutState. */
+function selectOwedParticipants(db, scope) {
+  return selectUnpaidParticipants(db, scope).whereNotNull('payoutEmail');
+}
+
+export function fetchUnpaidParticipantPage(db, scope, { hasEmail, cursor, limit }) {
+  const query = selectUnpaidParticipants(db, scope)
+    .where('payoutEmail', hasEmail ? 'is not' : 'is', null)
+    .select('*');
   return fetchPage(query, { sortColumns: ['createdAt', 'id'], direction: 'asc', cursor, limit });
 }
 
@@ -35,8 +41,8 @@ export async function countOwedParticipants(db, scope) {
   return count;
 }
 
-export function findOwedParticipant(db, scope, id) {
-  return selectOwedParticipants(db, scope).where({ id }).first();
+export function findUnpaidParticipant(db, scope, id) {
+  return selectUnpaidParticipants(db, scope).where({ id }).first();
 }
 
 /** Reads and locks a participant of `scope`, also after a deletion request. */

@@ -37,7 +37,7 @@ export const owedPayoutSchema = defineObject({
   participantId: uuidSchema,
   countryCode: countryCodeSchema,
   language: languageSchema,
-  payoutEmail: stringSchema,
+  payoutEmail: allowNull(stringSchema),
   currency: stringSchema,
   isDeletionRequested: booleanSchema,
   owedAwards: defineArray(defineObject({ award: awardSchema, amount: numberSchema })),

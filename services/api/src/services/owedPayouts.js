@@ -1,6 +1,6 @@
 import { listUnsentAwards } from '@nosenote/domain';
 import { listGiftCards } from '../db/giftCards.js';
-import { fetchOwedParticipantPage } from '../db/payouts.js';
+import { fetchUnpaidParticipantPage } from '../db/payouts.js';
 import { buildPayout } from './payout.js';
 
 const CODE_SUFFIX_LENGTH = 4;
@@ -37,7 +37,7 @@ function buildOwedPayout(participant, giftCards) {
 }
 
 export async function fetchOwedPayoutPage({ db }, scope, page) {
-  const { rows: participants, nextCursor } = await fetchOwedParticipantPage(db, scope, page);
+  const { rows: participants, nextCursor } = await fetchUnpaidParticipantPage(db, scope, page);
   const participantIds = participants.map(participant => participant.id);
   const giftCards = await listGiftCards(db, participantIds);
   const payouts = participants.map(participant => {

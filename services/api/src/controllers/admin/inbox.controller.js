@@ -1,6 +1,6 @@
 import { listMessages } from '../../db/messages.js';
 import { findParticipantInScope } from '../../db/participantList.js';
-import { findOwedParticipant } from '../../db/payouts.js';
+import { findUnpaidParticipant } from '../../db/payouts.js';
 import { fetchInboxPage, findThreadInScope } from '../../db/threads.js';
 import { NotFoundError } from '../../httpError.js';
 import { addMessage, resolveThread, startThread } from '../../services/threads.js';
@@ -11,12 +11,12 @@ async function requireThread({ scope, params, server }) {
   return thread;
 }
 
-/** After a deletion request, the team can start a thread only while an award is owed. */
+/** After a deletion request, the team can start a thread only while an award is unpaid. */
 async function requireRecipient({ scope, params, server }) {
   const { db } = server.context;
   const participant =
     (await findParticipantInScope(db, scope, params.id)) ??
-    (await findOwedParticipant(db, scope, params.id));
+    (await findUnpaidParticipant(db, scope, params.id));
   if (!participant) throw new NotFoundError('Participant', params.id);
   return participant;
 }

@@ -7,7 +7,13 @@ import {
   postGiftCard,
   sendGiftCard,
 } from '../../controllers/admin/payouts.controller.js';
-import { defineArray, defineError, defineObject, defineText } from '../../schemas/common.js';
+import {
+  booleanSchema,
+  defineArray,
+  defineError,
+  defineObject,
+  defineText,
+} from '../../schemas/common.js';
 import {
   awardSchema,
   giftCardSchema,
@@ -24,8 +30,8 @@ export async function registerPayoutRoutes(app) {
   app.get('/admin/payouts', {
     schema: {
       tags,
-      summary: 'List the owed payouts, in order of enrolment',
-      querystring: definePageQuery(),
+      summary: 'List the owed payouts, or those that lack an email address, in order of enrolment',
+      querystring: definePageQuery({ hasEmail: { ...booleanSchema, default: true } }),
       response: { 200: definePage('payouts', owedPayoutSchema) },
     },
     handler: getPayouts,

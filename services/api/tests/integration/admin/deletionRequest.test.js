@@ -58,10 +58,15 @@ test('keeps the owed award payable', async () => {
   expect(result.status).toBe(201);
 });
 
-test('keeps a sent card only in the CSV for accounting', async () => {
+test('keeps a sent card in the CSV for accounting', async () => {
   await postGiftCard(admin, participant);
 
   expect((await admin.get('/admin/gift-cards.csv')).text).toContain(participant.id);
+});
+
+test('omits a sent card from the list of cards', async () => {
+  await postGiftCard(admin, participant).expect(201);
+
   expect((await admin.get('/admin/gift-cards')).body.giftCards).toEqual([]);
 });
 
@@ -109,4 +114,22 @@ test('does not let the team start a thread once the award is sent', async () => 
   await postGiftCard(admin, participant);
 
   expect((await postTeamThread()).status).toBe(404);
+});
+
+describe('with an earned award that has no email address', () => {
+  beforeEach(() => participant.put('/participant', { payoutEmail: null }));
+
+  test('lists only that award with hasEmail=false', async () => {
+    await createPayee(api);
+
+    const result = await admin.get('/admin/payouts?hasEmail=false');
+
+    expect(result.body.payouts).toMatchObject([
+      { participantId: participant.id, payoutEmail: null, isDeletionRequested: true },
+    ]);
+  });
+
+  test('lets the team start a thread', async () => {
+    expect((await postTeamThread()).status).toBe(201);
+  });
 });
