@@ -16,6 +16,13 @@ function getCanonicalTimeZone(timeZone) {
   }
 }
 
+function assertWakingWindowIsValid({ wakeStart, wakeEnd }) {
+  if (!wakeStart || !wakeEnd || !isValidWakingWindow({ wakeStart, wakeEnd })) {
+    const message = `wakeStart ${wakeStart} to wakeEnd ${wakeEnd} is not a window of 8 to 18 hours`;
+    throw new HttpError(400, 'invalid_waking_window', message);
+  }
+}
+
 function getPayoutEmailChanges({ payoutEmail }) {
   if (payoutEmail === undefined) return {};
   if (!payoutEmail?.trim()) return { payoutEmail: null };
@@ -44,13 +51,12 @@ function getScheduleChanges(participant, fields, now) {
   requireConsent(participant);
 
   const { wakeStart, wakeEnd, timeZone } = { ...participant, ...fields };
-  const changes = { wakeStart, wakeEnd, timeZone: getCanonicalTimeZone(timeZone) };
-  if (!hasWakingHours) return changes;
-  if (!wakeStart || !wakeEnd || !isValidWakingWindow({ wakeStart, wakeEnd })) {
-    const message = `wakeStart ${wakeStart} to wakeEnd ${wakeEnd} is not a window of 8 to 18 hours`;
-    throw new HttpError(400, 'invalid_waking_window', message);
+  if (hasWakingHours) assertWakingWindowIsValid({ wakeStart, wakeEnd });
+  if (!timeZone) {
+    throw new HttpError(400, 'invalid_time_zone', 'timeZone is required to start the study');
   }
-  if (participant.status !== 'onboarding') return changes;
+  const changes = { wakeStart, wakeEnd, timeZone: getCanonicalTimeZone(timeZone) };
+  if (!hasWakingHours || participant.status !== 'onboarding') return changes;
   return { ...changes, status: 'active', studyStartedAt: now };
 }
 

@@ -89,6 +89,7 @@ test.each([
   ['invalid_waking_window', { wakeEnd: '15:59' }],
   ['invalid_waking_window', { wakeEnd: '02:01' }],
   ['invalid_waking_window', { wakeEnd: undefined }],
+  ['invalid_waking_window', { wakeEnd: '15:59', timeZone: undefined }],
   ['invalid_time_zone', { timeZone: 'Mars/Olympus' }],
   ['invalid_time_zone', { timeZone: undefined }],
   ['validation_failed', { wakeEnd: '24:00' }],
