@@ -16,8 +16,3 @@ export async function insertMessageIfAbsent(db, fields) {
   const rows = await db('messages').insert(fields).onConflict('id').ignore().returning('id');
   return rows.length > 0;
 }
-
-/** Reads the participant's photo and prevents its deletion until the transaction ends. */
-export function lockAttachment(trx, { participantId, photoKey }) {
-  return trx('photos').where({ participantId, photoKey }).forKeyShare().first();
-}

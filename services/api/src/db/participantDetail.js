@@ -1,9 +1,5 @@
 import { selectDuePrompts } from './duePrompts.js';
 
-export function findDeviceReport(db, participantId) {
-  return db('deviceReports').where({ participantId }).first();
-}
-
 export function listDuePrompts(db, participantId, now) {
   return selectDuePrompts(db, now)
     .where('prompts.participantId', participantId)

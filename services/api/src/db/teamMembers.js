@@ -1,7 +1,3 @@
-export function findActiveTeamMember(db, email) {
-  return db('teamMembers').where({ email, isActive: true }).first();
-}
-
 export function findTeamMember(db, conditions) {
   return db('teamMembers').where(conditions).first();
 }

@@ -1,5 +1,6 @@
 import { MAX_ACTIVE_DAYS } from '@nosenote/domain';
 import { listParticipantIdsToErase } from '../db/deletion.js';
+import { tryLockDailyJob } from '../db/jobLock.js';
 import { listActiveParticipantIdsWithDates } from '../db/prompts.js';
 import { deleteParticipantData } from '../services/dataDeletion.js';
 import { lockParticipantWithCurrentStatus } from '../services/studyEnd.js';
@@ -43,9 +44,7 @@ const STEPS = [
  */
 export function runDailyJob(context, signal = new AbortController().signal) {
   return context.db.transaction(async trx => {
-    const [{ hasLock }] = await trx.raw(
-      "SELECT pg_try_advisory_xact_lock(hashtextextended('daily_job', 0)) AS has_lock"
-    );
+    const hasLock = await tryLockDailyJob(trx);
     if (!hasLock) return;
     for (const runStep of STEPS) {
       await runStep(context, signal);

@@ -1,9 +1,9 @@
 import multipart from '@fastify/multipart';
 import { getPhoto, postPhoto } from '../controllers/photo.controller.js';
-import { defineError, defineObject, uuidSchema } from '../schemas/common.js';
+import { defineError, defineObject, jpegSchema, uuidSchema } from '../schemas/common.js';
+import { photoKeyParamsSchema } from '../schemas/urlParameters.js';
 
 const tags = ['Photos'];
-const photoKeySchema = defineObject({ photoKey: uuidSchema });
 
 export async function registerPhotoRoutes(app) {
   await app.register(multipart);
@@ -14,7 +14,7 @@ export async function registerPhotoRoutes(app) {
       summary: 'Upload a JPEG of at most 10 MB and 50 megapixels in the multipart field "photo"',
       consumes: ['multipart/form-data'],
       response: {
-        201: photoKeySchema,
+        201: defineObject({ photoKey: uuidSchema }),
         400: defineError('invalid_photo'),
         403: defineError('consent_required'),
         410: defineError('data_deleted'),
@@ -29,9 +29,9 @@ export async function registerPhotoRoutes(app) {
     schema: {
       tags,
       summary: 'Get a photo that the participant uploaded',
-      params: photoKeySchema,
+      params: photoKeyParamsSchema,
       response: {
-        200: { description: 'The JPEG', content: { 'image/jpeg': { schema: {} } } },
+        200: jpegSchema,
         404: defineError('not_found'),
       },
     },

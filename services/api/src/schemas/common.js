@@ -10,7 +10,8 @@ export const clockTimeSchema = { type: 'string', pattern: '^([01]\\d|2[0-3]):[0-
 export const countryCodeSchema = { type: 'string', pattern: '^[A-Z]{2}$' };
 export const languageSchema = defineEnum(LANGUAGES);
 export const noContentSchema = { type: 'null', description: 'No content' };
-export const errorSchema = defineObject({ code: stringSchema, message: stringSchema });
+export const jpegSchema = { description: 'The JPEG', content: { 'image/jpeg': { schema: {} } } };
+const errorSchema = defineObject({ code: stringSchema, message: stringSchema });
 
 /** Defines an object. Properties outside both arguments are removed, in requests and replies. */
 export function defineObject(requiredProperties, optionalProperties = {}) {

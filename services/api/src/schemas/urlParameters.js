@@ -1,3 +1,4 @@
 import { defineObject, uuidSchema } from './common.js';
 
 export const idParamsSchema = defineObject({ id: uuidSchema });
+export const photoKeyParamsSchema = defineObject({ photoKey: uuidSchema });

@@ -1,18 +1,15 @@
-import { MS_PER_DAY } from '@nosenote/domain';
 import { countDuePrompts, countParticipantsByCountryAndStatus } from '../db/overview.js';
 import { countOwedParticipants } from '../db/payouts.js';
 import { countUnreviewedPhotos } from '../db/photoReview.js';
 import { countUnansweredThreads } from '../db/threads.js';
+import { addLocalDays } from './localTime.js';
 
 /** Lists every date from the first row's to the last row's, so that a chart shows the gaps. */
 function listResponsesPerDay(rows) {
   if (rows.length === 0) return [];
   const countsByDate = new Map(rows.map(row => [row.localDate, row.answeredCount]));
-  const firstDateMs = Date.parse(rows[0].localDate);
-  const lastDateMs = Date.parse(rows.at(-1).localDate);
   const days = [];
-  for (let dateMs = firstDateMs; dateMs <= lastDateMs; dateMs += MS_PER_DAY) {
-    const [date] = new Date(dateMs).toISOString().split('T');
+  for (let date = rows[0].localDate; date <= rows.at(-1).localDate; date = addLocalDays(date, 1)) {
     days.push({ date, count: countsByDate.get(date) ?? 0 });
   }
   return days;

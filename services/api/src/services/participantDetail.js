@@ -1,10 +1,7 @@
 import { parsePhoneNumber } from '@nosenote/domain';
+import { findDeviceReport } from '../db/deviceReports.js';
 import { listGiftCards } from '../db/giftCards.js';
-import {
-  findDeviceReport,
-  listDuePrompts,
-  listResponsesNewestFirst,
-} from '../db/participantDetail.js';
+import { listDuePrompts, listResponsesNewestFirst } from '../db/participantDetail.js';
 import { listParticipantThreads } from '../db/threads.js';
 import { maskGiftCard } from './owedPayouts.js';
 import { addPayout } from './payout.js';

@@ -3,6 +3,8 @@ import sharp from 'sharp';
 import { HttpError } from '../httpError.js';
 
 const MAX_INPUT_PIXELS = 50_000_000;
+const THUMBNAIL_EDGE_PIXELS = 400;
+const RESIZE_OPTIONS = { fit: 'inside', withoutEnlargement: true };
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 // Optimised Huffman coding doubles the CPU time to save 3% of the bytes.
 const JPEG_OPTIONS = { quality: 85, optimiseCoding: false };
@@ -16,10 +18,7 @@ export async function reencodePhoto(upload) {
   try {
     return await sharp(upload, { failOn: 'error', limitInputPixels: MAX_INPUT_PIXELS })
       .autoOrient()
-      .resize(MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS, {
-        fit: 'inside',
-        withoutEnlargement: true,
-      })
+      .resize(MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS, RESIZE_OPTIONS)
       .jpeg(JPEG_OPTIONS)
       .toBuffer();
   } catch (error) {
@@ -29,4 +28,10 @@ export async function reencodePhoto(upload) {
     }
     throw new HttpError(400, 'invalid_photo', `photo cannot be decoded: ${error.message}`);
   }
+}
+
+export function createThumbnail(jpeg) {
+  return sharp(jpeg)
+    .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, RESIZE_OPTIONS)
+    .toBuffer();
 }

@@ -1,6 +1,6 @@
 import { parseEmailAddress } from '@nosenote/domain';
 import { addSeconds } from 'date-fns/addSeconds';
-import { findActiveTeamMember } from '../db/teamMembers.js';
+import { findTeamMember } from '../db/teamMembers.js';
 import { insertTeamSession } from '../db/teamSessions.js';
 import { HttpError } from '../httpError.js';
 import { recordAuditEvent } from './audit.js';
@@ -12,7 +12,7 @@ export const TEAM_SESSION_LIFETIME_SECONDS = 12 * 60 * 60;
 async function findMemberByCredentials(context, credentials) {
   const email = parseEmailAddress(credentials.email);
   if (!email) return null;
-  const teamMember = await findActiveTeamMember(context.db, email);
+  const teamMember = await findTeamMember(context.db, { email, isActive: true });
   const isMatch = await verifyPassword(context, {
     email,
     password: credentials.password,

@@ -1,10 +1,6 @@
-import {
-  findMessage,
-  insertMessageIfAbsent,
-  listMessages,
-  lockAttachment,
-} from '../db/messages.js';
+import { findMessage, insertMessageIfAbsent, listMessages } from '../db/messages.js';
 import { lockParticipant } from '../db/participants.js';
+import { lockPhoto } from '../db/photos.js';
 import { publishPushMessage } from '../db/pushMessages.js';
 import { findParticipantThread, insertThreadIfAbsent, updateThread } from '../db/threads.js';
 import { HttpError, NotFoundError, PhotoNotFoundError, ValidationError } from '../httpError.js';
@@ -20,7 +16,7 @@ export async function requireParticipantThread(db, participantId, threadId) {
 
 async function assertPhotoIsAttachable(trx, thread, photoKey) {
   requireNoDeletionRequest(thread);
-  const photo = await lockAttachment(trx, { participantId: thread.participantId, photoKey });
+  const photo = await lockPhoto(trx, { participantId: thread.participantId, photoKey });
   if (!photo) throw new PhotoNotFoundError(photoKey);
 }
 

@@ -7,7 +7,7 @@ import { DEVICE_ID, requestSignInCode } from '../support/participants.js';
 import { uploadPhoto } from '../support/photos.js';
 import { createParticipantWithOpenPrompt, getPlan, postResponse } from '../support/study.js';
 import { setUpTestApi } from '../support/testApi.js';
-import { insertThread } from '../support/threadRows.js';
+import { insertThread } from '../support/threads.js';
 
 const NO_DATA = {
   responses: [],

@@ -41,10 +41,9 @@ test('returns 404 for a response to another participant’s prompt', async () =>
 test('does not treat another participant’s response id as a replay', async () => {
   const id = randomUUID();
   await postResponse(owner, ownerPrompt, { id });
+  const prompt = await advanceToNextPrompt(api, participant);
 
-  const result = await postResponse(participant, await advanceToNextPrompt(api, participant), {
-    id,
-  });
+  const result = await postResponse(participant, prompt, { id });
 
   expect(result.status).toBe(404);
 });

@@ -7,7 +7,7 @@ import { createConsentedParticipant, signInParticipant } from '../support/partic
 import { createJpeg, uploadPhoto } from '../support/photos.js';
 import { createParticipantWithOpenPrompt, postResponse } from '../support/study.js';
 import { setUpTestApi } from '../support/testApi.js';
-import { insertThread } from '../support/threadRows.js';
+import { insertThread } from '../support/threads.js';
 
 const api = setUpTestApi();
 

@@ -80,7 +80,7 @@ test('limits only the account that exceeds 600 calls a minute', async () => {
   const otherParticipant = await signInParticipant(api);
   const client = createAuthorizedClient(api, participant.accessToken);
   for (let callCount = 0; callCount < 600; callCount += 1) {
-    await client.get('/participant');
+    await client.get('/consent');
   }
 
   const results = [await client.get('/consent'), await otherParticipant.get('/consent')];

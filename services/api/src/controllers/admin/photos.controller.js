@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import {
   fetchReviewPage,
   findPhotoInScope,
@@ -6,14 +5,8 @@ import {
   markPhotosReviewed,
 } from '../../db/photoReview.js';
 import { NotFoundError } from '../../httpError.js';
+import { createThumbnail } from '../../services/photoEncoding.js';
 import { removePhoto } from '../../services/photoRemoval.js';
-
-const THUMBNAIL_RESIZE_OPTIONS = {
-  width: 400,
-  height: 400,
-  fit: 'inside',
-  withoutEnlargement: true,
-};
 
 async function readPhotoInScope({ scope, params, server }) {
   const { db, photoStorage } = server.context;
@@ -35,8 +28,7 @@ export async function getFullPhoto(request, reply) {
 
 /** Thumbnails are not stored, so deleting a photo never leaves a copy behind. */
 export async function getThumbnail(request, reply) {
-  const jpeg = await readPhotoInScope(request);
-  const thumbnail = await sharp(jpeg).resize(THUMBNAIL_RESIZE_OPTIONS).toBuffer();
+  const thumbnail = await createThumbnail(await readPhotoInScope(request));
   return reply.type('image/jpeg').send(thumbnail);
 }
 

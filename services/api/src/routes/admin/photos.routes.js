@@ -12,14 +12,14 @@ import {
   dateTimeSchema,
   defineArray,
   defineObject,
+  jpegSchema,
   noContentSchema,
   uuidSchema,
 } from '../../schemas/common.js';
 import { definePage, definePageQuery, MAX_PAGE_SIZE } from '../../schemas/paging.js';
+import { photoKeyParamsSchema } from '../../schemas/urlParameters.js';
 
 const tags = ['Team: photos'];
-const params = defineObject({ photoKey: uuidSchema });
-const jpegSchema = { description: 'The JPEG', content: { 'image/jpeg': { schema: {} } } };
 const photoSchema = defineObject({
   photoKey: uuidSchema,
   participantId: uuidSchema,
@@ -43,14 +43,19 @@ export async function registerPhotoReviewRoutes(app) {
     schema: {
       tags,
       summary: "Get a response's photo or a message's attachment",
-      params,
+      params: photoKeyParamsSchema,
       response: { 200: jpegSchema },
     },
     handler: getFullPhoto,
   });
 
   app.get('/admin/photos/:photoKey/thumbnail', {
-    schema: { tags, summary: 'Get a thumbnail', params, response: { 200: jpegSchema } },
+    schema: {
+      tags,
+      summary: 'Get a thumbnail',
+      params: photoKeyParamsSchema,
+      response: { 200: jpegSchema },
+    },
     handler: getThumbnail,
   });
 
@@ -68,7 +73,7 @@ export async function registerPhotoReviewRoutes(app) {
     schema: {
       tags,
       summary: "Delete a response's photo and keep the answers",
-      params,
+      params: photoKeyParamsSchema,
       response: { 204: noContentSchema },
     },
     handler: deletePhoto,
