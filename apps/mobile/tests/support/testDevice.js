@@ -76,9 +76,12 @@ export async function setAirplaneMode({ device, sync }, isAirplaneMode) {
   await sync.waitUntilIdle();
 }
 
-export async function setClocks(device, instant) {
-  await setServerTime(instant);
-  device.controls.setNow(instant);
+/** A plan received between the two changes would make the app measure a false clock offset. */
+export function setClocks(device, instant) {
+  return device.transport.holdRepliesDuring(async () => {
+    await setServerTime(instant);
+    device.controls.setNow(instant);
+  });
 }
 
 /** Sets both clocks to `minutesAfter` the prompt's time, which delivers its notification. */

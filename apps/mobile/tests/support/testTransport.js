@@ -9,14 +9,21 @@ import { nodeHttpAdapter } from './testApi';
 export function createTestTransport() {
   const requests = [];
   let activeFaults = [];
+  let replyBarrier = null;
 
-  function sendRequest(config) {
+  function dispatchRequest(config) {
     const route = `${config.method.toUpperCase()} ${config.url}`;
     requests.push(route);
     const activeFault = activeFaults.find(entry => entry.route === route && entry.count > 0);
     if (!activeFault) return nodeHttpAdapter(config);
     activeFault.count -= 1;
     return activeFault.fault(config);
+  }
+
+  async function sendRequest(config) {
+    const response = await dispatchRequest(config);
+    await replyBarrier;
+    return response;
   }
 
   return {
@@ -26,6 +33,11 @@ export function createTestTransport() {
     /** Applies `fault` to the next `count` requests to `route`. */
     injectFault(route, fault, { count = Infinity } = {}) {
       activeFaults.push({ route, fault, count });
+    },
+    /** Runs the async function `operation`, and delivers no reply until it has finished. */
+    holdRepliesDuring(operation) {
+      replyBarrier = operation();
+      return replyBarrier;
     },
     clearFaults() {
       activeFaults = [];
