@@ -1,6 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -22,12 +21,8 @@ function AppContent() {
   );
 }
 
+/** `services` outlives this tree, which Android unmounts whenever it destroys the activity. */
 export function App({ services }) {
-  // This is outside the error boundary, so that uploads continue after a render error.
-  useEffect(() => {
-    return () => services.stop();
-  }, [services]);
-
   return (
     <ServicesProvider services={services}>
       <I18nextProvider i18n={services.i18n}>

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { createActiveParticipant, fillDraft } from '../support/participants';
 import { findHeading, pressButton, renderApp } from '../support/renderApp';
+import { listSyncStates } from '../support/serviceState';
 import { openOnboardingStep } from '../support/setupSteps';
 import { createTestDevice } from '../support/testDevice';
 
@@ -35,4 +37,17 @@ test('shows a message in place of a screen that throws', async () => {
   await pressButton(/I go to bed at/);
 
   expect(await findHeading('Something went wrong')).toBeOnTheScreen();
+});
+
+// Android unmounts the tree when it destroys the activity, and keeps the process running.
+test('finishes an upload after the tree is unmounted', async () => {
+  const { device, prompts } = await createActiveParticipant();
+  const services = await renderApp(device);
+  await fillDraft(services, prompts[0]);
+  await services.questionnaire.submitDraft();
+
+  screen.unmount();
+  await services.sync.waitUntilIdle();
+
+  expect(listSyncStates(services)).toEqual(['synced']);
 });
