@@ -1,10 +1,21 @@
 import { AppState } from 'react-native';
 
-export const appState = {
-  getIsActive: () => AppState.currentState === 'active',
+// iOS reports 'inactive' while a permission dialog or Control Center covers the visible app.
+const FOREGROUND_STATES = ['active', 'inactive'];
 
-  subscribe(listener) {
-    const subscription = AppState.addEventListener('change', state => listener(state === 'active'));
-    return () => subscription.remove();
-  },
-};
+function getIsActive() {
+  return FOREGROUND_STATES.includes(AppState.currentState);
+}
+
+function subscribe(listener) {
+  let wasActive = getIsActive();
+  const subscription = AppState.addEventListener('change', state => {
+    const isActive = FOREGROUND_STATES.includes(state);
+    if (isActive === wasActive) return;
+    wasActive = isActive;
+    listener(isActive);
+  });
+  return () => subscription.remove();
+}
+
+export const appState = { getIsActive, subscribe };

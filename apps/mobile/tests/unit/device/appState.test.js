@@ -1,24 +1,27 @@
 import { AppState } from 'react-native';
 import { appState } from '../../../src/device/appState';
 
-describe.each([
+test.each([
   ['active', true],
-  ['inactive', false],
+  ['inactive', true],
   ['background', false],
-])('the state %s', (state, expectedIsActive) => {
-  test(`makes getIsActive return ${expectedIsActive}`, () => {
-    AppState.currentState = state;
+  ['unknown', false],
+])('the state %s makes getIsActive return %s', (state, expectedIsActive) => {
+  AppState.currentState = state;
 
-    expect(appState.getIsActive()).toBe(expectedIsActive);
-  });
+  expect(appState.getIsActive()).toBe(expectedIsActive);
+});
 
-  test(`reaches a subscriber as ${expectedIsActive}`, () => {
-    const listener = jest.fn();
-    appState.subscribe(listener);
-    const [, handleChange] = AppState.addEventListener.mock.lastCall;
+test.each([
+  ['a permission dialog', ['inactive', 'active'], []],
+  ['a switch to another app', ['inactive', 'background', 'active'], [false, true]],
+])('%s, with the states %j, reaches a subscriber as %j', (_description, states, expectedValues) => {
+  AppState.currentState = 'active';
+  const listener = jest.fn();
+  appState.subscribe(listener);
+  const [, handleChange] = AppState.addEventListener.mock.lastCall;
 
-    handleChange(state);
+  states.forEach(state => handleChange(state));
 
-    expect(listener).toHaveBeenCalledWith(expectedIsActive);
-  });
+  expect(listener.mock.calls.flat()).toEqual(expectedValues);
 });
