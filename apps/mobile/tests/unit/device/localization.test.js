@@ -27,6 +27,10 @@ test.each([
   ['GMT', 'GMT'],
   ['GMT+03:00', 'Etc/GMT-3'],
   ['GMT-1000', 'Etc/GMT+10'],
+  ['GMT+05:30', 'Asia/Kolkata'],
+  ['GMT+0545', 'Asia/Kathmandu'],
+  ['GMT-09:30', 'Pacific/Marquesas'],
+  ['GMT-03:30', 'Etc/GMT+3'],
 ])('reports the system zone %s as %s', (timeZone, expectedTimeZone) => {
   getCalendars.mockReturnValue([{ timeZone }]);
 
