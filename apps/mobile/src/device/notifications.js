@@ -35,8 +35,10 @@ async function getIsPromptChannelBlocked() {
 
 async function getPermission() {
   // Android 13+ reports the status 'denied' before the first request, so `canAskAgain` decides.
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  const { granted, canAskAgain, status } = await Notifications.getPermissionsAsync();
   if (!granted) return canAskAgain ? 'undetermined' : 'denied';
+  // On Android `granted` is the runtime permission alone, and `status` includes the app's switch.
+  if (status === 'denied') return 'denied';
   return (await getIsPromptChannelBlocked()) ? 'denied' : 'granted';
 }
 

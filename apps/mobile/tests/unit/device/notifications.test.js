@@ -93,6 +93,7 @@ test.each([
   [{ status: 'undetermined', granted: false, canAskAgain: true }, 'undetermined'],
   [{ status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
   [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+  [{ status: 'denied', granted: true, canAskAgain: true }, 'denied'],
 ])('maps the permission %j to %s', async (response, expectedPermission) => {
   Notifications.getPermissionsAsync.mockResolvedValue(response);
 
