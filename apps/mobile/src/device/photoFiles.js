@@ -11,6 +11,15 @@ function getFile(fileName) {
   return new File(getDirectory(), fileName);
 }
 
+/** A file that remains is deleted at the next launch, or by the system if it is in the cache. */
+function deleteIfPossible(file) {
+  try {
+    if (file.exists) file.delete();
+  } catch (error) {
+    if (error.code !== 'ERR_UNABLE_TO_DELETE') throw error;
+  }
+}
+
 export const photoFiles = {
   /** Saves a resized copy outside the cache, which the system may purge, and resolves to its name. */
   async savePhoto(sourceUri) {
@@ -18,6 +27,8 @@ export const photoFiles = {
     const fileName = `${randomUUID()}.jpg`;
     getDirectory().create({ idempotent: true });
     await cachedFile.move(getFile(fileName));
+    // The camera and the picker leave a full-size copy in the cache, which may have GPS metadata.
+    if (sourceUri.startsWith(Paths.cache.uri)) deleteIfPossible(new File(sourceUri));
     return fileName;
   },
 
@@ -27,10 +38,7 @@ export const photoFiles = {
 
   getUploadPart: fileName => ({ uri: getFile(fileName).uri, name: fileName, type: 'image/jpeg' }),
 
-  deleteFile(fileName) {
-    const file = getFile(fileName);
-    if (file.exists) file.delete();
-  },
+  deleteFile: fileName => deleteIfPossible(getFile(fileName)),
 
   listFileNames() {
     const directory = getDirectory();

@@ -66,6 +66,19 @@ test('releases the bitmap when encoding fails', async () => {
   expect(image.release).toHaveBeenCalled();
 });
 
+test.each([
+  ['cache', false],
+  ['document', true],
+])('a saved source in the %s directory still exists: %s', async (directoryName, expectedExists) => {
+  mockSourceImage();
+  const sourceFile = new File(Paths[directoryName], 'source.jpg');
+  sourceFile.write('jpeg');
+
+  await photoFiles.savePhoto(sourceFile.uri);
+
+  expect(sourceFile.exists).toBe(expectedExists);
+});
+
 describe('a saved photo', () => {
   let fileName;
 
@@ -84,6 +97,16 @@ describe('a saved photo', () => {
       name: 'photo-1.jpg',
       type: 'image/jpeg',
     });
+  });
+
+  test('is kept without an error if the system cannot delete it', () => {
+    jest.spyOn(File.prototype, 'delete').mockImplementationOnce(() => {
+      throw Object.assign(new Error('Unable to delete'), { code: 'ERR_UNABLE_TO_DELETE' });
+    });
+
+    photoFiles.deleteFile(fileName);
+
+    expect(photoFiles.hasFile(fileName)).toBe(true);
   });
 
   test('can be deleted', () => {
