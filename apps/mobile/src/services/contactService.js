@@ -1,3 +1,4 @@
+import { ignoreNotificationError } from './notificationSystem';
 import { queryKeys } from './queryKeys';
 import { createSerialTask } from './serialTask';
 
@@ -19,13 +20,17 @@ export function createContactService({ stores, api, queryClient, notifications }
     invalidateMessages(id);
   }
 
+  function updateReplyNotification(thread) {
+    return thread.unread ? announceNewReply(thread) : notifications.dismissReply(thread.id);
+  }
+
   const fetchTask = createSerialTask(async () => {
     const threads = await api.getThreads();
     queryClient.setQueryData(queryKeys.threads, threads);
     await stores.contact.updateState({ threads });
     // Read from the store, which is empty if the participant signed out during the write.
     for (const thread of stores.contact.getState().threads ?? []) {
-      await (thread.unread ? announceNewReply(thread) : notifications.dismissReply(thread.id));
+      await updateReplyNotification(thread).catch(ignoreNotificationError);
     }
     return threads;
   });

@@ -1,6 +1,7 @@
 import { OPEN_WINDOW_MINUTES } from '@nosenote/domain';
 
 export const TEST_NOTIFICATION_ID = 'test';
+export const SESSION_END_NOTIFICATION_ID = 'session-end';
 
 export function getReplyNotificationId(threadId) {
   return `reply-${threadId}`;
@@ -34,6 +35,16 @@ export function buildReplyNotification(i18n, threadId) {
     title: i18n.t('notifications.reply.title'),
     body: i18n.t('notifications.reply.body'),
     data: { type: 'contact_reply', threadId },
+  };
+}
+
+export function buildSessionEndNotification(i18n, signOutReason) {
+  return {
+    id: SESSION_END_NOTIFICATION_ID,
+    channel: 'messages',
+    title: i18n.t(`setup.signOutReason.${signOutReason}.title`),
+    body: i18n.t(`setup.signOutReason.${signOutReason}.body`),
+    data: { type: 'session_end' },
   };
 }
 

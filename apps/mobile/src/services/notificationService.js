@@ -1,19 +1,22 @@
 import { MS_PER_SECOND } from '@nosenote/domain';
 import {
   buildReplyNotification,
+  buildSessionEndNotification,
   buildTestNotification,
   getReplyNotificationId,
 } from './notificationContent';
 import { createNotificationScheduler } from './notificationScheduler';
+import { createNotificationSystem, ignoreNotificationError } from './notificationSystem';
 
 const TEST_NOTIFICATION_DELAY_MS = 5 * MS_PER_SECOND;
 
 export function createNotificationService({ device, stores, clock, i18n }) {
-  const scheduler = createNotificationScheduler({ device, stores, clock, i18n });
+  const system = createNotificationSystem(device.notifications);
+  const scheduler = createNotificationScheduler({ device, system, stores, clock, i18n });
 
   /** Creates Android's channels, or renames them in the current language. */
   function configureChannels() {
-    return device.notifications.configureChannels({
+    return system.configureChannels({
       promptChannelName: i18n.t('notifications.channels.prompts'),
       messageChannelName: i18n.t('notifications.channels.messages'),
     });
@@ -21,15 +24,15 @@ export function createNotificationService({ device, stores, clock, i18n }) {
 
   async function refreshPermissions() {
     const [notifications, exactAlarms] = await Promise.all([
-      device.notifications.getPermission(),
-      device.notifications.canScheduleExactAlarms(),
+      system.getPermission(),
+      system.canScheduleExactAlarms(),
     ]);
     stores.runtime.setState({ permissions: { notifications, exactAlarms } });
   }
 
   /** Shows the system's permission dialog and resolves to the resulting permission. */
   async function requestPermission() {
-    await device.notifications.requestPermission();
+    await system.requestPermission();
     await refreshPermissions();
     await scheduler.run();
     return stores.runtime.getState().permissions.notifications;
@@ -37,21 +40,27 @@ export function createNotificationService({ device, stores, clock, i18n }) {
 
   function sendTestNotification() {
     const triggerAtMs = device.clock.getNowMs() + TEST_NOTIFICATION_DELAY_MS;
-    return device.notifications.schedule({ ...buildTestNotification(i18n), triggerAtMs });
+    return system.schedule({ ...buildTestNotification(i18n), triggerAtMs });
   }
 
   function announceReply(threadId) {
     const notification = buildReplyNotification(i18n, threadId);
-    return device.notifications.schedule({ ...notification, triggerAtMs: null });
+    return system.schedule({ ...notification, triggerAtMs: null });
+  }
+
+  function announceSessionEnd(signOutReason) {
+    const notification = buildSessionEndNotification(i18n, signOutReason);
+    return system.schedule({ ...notification, triggerAtMs: null }).catch(ignoreNotificationError);
   }
 
   return {
-    configureChannels,
-    refreshPermissions,
+    configureChannels: () => configureChannels().catch(ignoreNotificationError),
+    refreshPermissions: () => refreshPermissions().catch(ignoreNotificationError),
     requestPermission,
     sendTestNotification,
     announceReply,
-    dismissReply: threadId => device.notifications.dismiss(getReplyNotificationId(threadId)),
+    announceSessionEnd,
+    dismissReply: threadId => system.dismiss(getReplyNotificationId(threadId)),
     scheduleNotifications: scheduler.run,
     waitUntilIdle: scheduler.waitUntilIdle,
   };

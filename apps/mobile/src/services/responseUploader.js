@@ -2,7 +2,13 @@ import { listPendingItems, removeQueueItems, updateQueueItem } from '../store/re
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 // These can be caused by one item, a large photo for example, so later items are still attempted.
-const ITEM_ERROR_CODES = ['server_error', 'timeout', 'unexpected_reply', 'photo_not_found'];
+const ITEM_ERROR_CODES = [
+  'network_unavailable',
+  'server_error',
+  'timeout',
+  'unexpected_reply',
+  'photo_not_found',
+];
 // The held orientation is applied to the pixels, so the EXIF orientation is always "upright".
 const UPRIGHT_ORIENTATION = 1;
 
@@ -46,12 +52,19 @@ export function createResponseUploader({ device, stores, api }) {
     deletePhoto(item);
   }
 
+  /** A prompt that a wrong clock let the participant open early can be answered at its real time. */
+  async function resetPromptOpening(promptId) {
+    const { openedPrompt } = stores.questionnaire.getState();
+    if (openedPrompt?.id === promptId) await stores.questionnaire.resetState();
+  }
+
   async function recordRejection(item, errorCode) {
     if (errorCode === 'data_deleted') {
       await removeQueueItems(stores, ({ id }) => id === item.id);
       deletePhoto(item);
       return;
     }
+    if (errorCode === 'prompt_not_due') await resetPromptOpening(item.promptId);
     await updateQueueItem(stores, item.id, { syncState: 'failed', errorCode });
   }
 

@@ -3,6 +3,7 @@ import { createCredentials } from '../store/credentials';
 import { listPendingItems, removeQueueItems } from '../store/responseQueue';
 import { listPendingWithdrawals, removeWithdrawals } from '../store/withdrawalQueue';
 import { ignoreOperationalError } from './errors';
+import { getParticipant } from './studyState';
 
 export function createSessionService(dependencies) {
   const { device, stores, api, clock, queryClient, notifications, sync, questionnaire } =
@@ -11,12 +12,17 @@ export function createSessionService(dependencies) {
 
   /** Signs out locally. Unsent responses stay in the queue, under their participant's id. */
   async function clearParticipant(sessionChanges) {
+    const wasActive = getParticipant({ stores })?.status === 'active';
     const sessionWrite = stores.session.updateState({ participant: null, ...sessionChanges });
     questionnaire.discardDraft();
     stores.runtime.setState({ syncError: null });
     await Promise.all([sessionWrite, resetParticipantStores(stores)]);
     queryClient.removeQueries();
     await notifications.scheduleNotifications();
+    // With the app closed, nothing else would tell the participant that the prompts have stopped.
+    if (wasActive && sessionChanges.signOutReason && !device.appState.getIsActive()) {
+      await notifications.announceSessionEnd(sessionChanges.signOutReason);
+    }
     await removeQueueItems(stores, item => item.syncState === 'synced');
   }
 

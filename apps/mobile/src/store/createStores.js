@@ -21,6 +21,7 @@ export function createStores({ storage, language, timeZone }) {
       isFinalPlan: false,
       reportedTimeZone: null,
       clockOffsetMs: 0,
+      acceptedNotificationIds: [],
     }),
     questionnaire: createPersistedStore(storage, 'questionnaire', {
       openedPrompt: null,

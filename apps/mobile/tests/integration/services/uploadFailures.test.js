@@ -7,7 +7,7 @@ import {
 } from '../../support/participants';
 import { listServerResponseIds, listSyncStates } from '../../support/serviceState';
 import { listServerResponses, nodeHttpAdapter, queryDatabase } from '../../support/testApi';
-import { resumeApp, setAirplaneMode } from '../../support/testDevice';
+import { killServices, resumeApp, setAirplaneMode, startServices } from '../../support/testDevice';
 import {
   dropReply,
   failWithTimeout,
@@ -60,6 +60,18 @@ test('a response that always gets a 500 blocks no later response', async () => {
   await answerPrompt(services, prompts[1]);
 
   expect(listSyncStates(services)).toEqual(['pending', 'synced']);
+});
+
+test('a photo whose upload loses the connection blocks no later response', async () => {
+  await answerPromptOffline(services, prompts[0]);
+  await answerPromptOffline(services, prompts[1]);
+  const killedDevice = await killServices(services);
+  killedDevice.controls.setState({ isAirplaneMode: false, isAppActive: false });
+  killedDevice.transport.injectFault('POST /photos', dropReply, { count: 1 });
+
+  const relaunched = await startServices(killedDevice);
+
+  expect(listSyncStates(relaunched)).toEqual(['pending', 'synced']);
 });
 
 test('a photo that the API rejects is reported as upload_rejected', async () => {
