@@ -33,6 +33,7 @@ export function createFakeDevice({
   const { getState, setState, subscribe } = store;
   const clock = {
     getNowMs: () => Date.now() + getState().clockOffsetMs,
+    getMonotonicMs: () => Date.now(),
     getTimeZone: () => getState().timeZone,
   };
   const notifications = createFakeNotifications(store, clock);

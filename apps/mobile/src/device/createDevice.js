@@ -26,7 +26,7 @@ export function createDevice(apiUrl) {
     createUuid: randomUUID,
     getPreferredLanguages,
     getRegionCode,
-    clock: { getNowMs: Date.now, getTimeZone },
+    clock: { getNowMs: Date.now, getMonotonicMs: () => performance.now(), getTimeZone },
     keyValueStorage: AsyncStorage,
     secureStorage,
     network: createNetwork(apiUrl),

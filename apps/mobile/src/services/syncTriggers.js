@@ -20,14 +20,15 @@ function createTaskToggle(startTask) {
  * is in the foreground. Returns a function that stops all of it.
  */
 export function startSyncTriggers(services) {
-  const { device, stores, queryClient, sync } = services;
+  const { device, stores, clock, queryClient, sync } = services;
   const setTimersEnabled = createTaskToggle(() => startForegroundTimers(services));
   const setPushEnabled = createTaskToggle(() => subscribeToPush(services));
 
   function updateForegroundTasks() {
     const isActive = device.appState.getIsActive();
     setTimersEnabled(isActive);
-    setPushEnabled(isActive && stores.session.getState().participant !== null);
+    const isSignedIn = stores.session.getState().participant !== null;
+    setPushEnabled(isActive && isSignedIn && !stores.runtime.getState().isOffline);
   }
 
   function updateNetworkState() {
@@ -40,12 +41,15 @@ export function startSyncTriggers(services) {
   function handleNetworkChange() {
     const wasOffline = stores.runtime.getState().isOffline;
     updateNetworkState();
+    updateForegroundTasks();
     if (!wasOffline || stores.runtime.getState().isOffline) return;
     stores.runtime.setState({ syncError: null });
     sync.syncAll();
   }
 
   function handleAppStateChange(isActive) {
+    // A participant corrects the clock in the system settings, between two of these events.
+    clock.detectCorrection();
     focusManager.setFocused(isActive);
     updateForegroundTasks();
     if (isActive) sync.syncAll();

@@ -30,6 +30,28 @@ describe.each([40, -40])('with a device clock that is off by %i minutes', offset
     expect(getMinutesAfterPrompt(triggerAtMs)).toBeCloseTo(offsetMinutes, 0);
   });
 
+  test('correcting the clock offline removes the shift', async () => {
+    device.controls.setState({ isAirplaneMode: true });
+    await resumeApp(services);
+    device.controls.setNow(services.clock.getNowMs());
+
+    await resumeApp(services);
+
+    const [{ triggerAtMs }] = listScheduledNotifications(device);
+    expect(getMinutesAfterPrompt(triggerAtMs)).toBeCloseTo(0, 0);
+  });
+
+  test('30 minutes of sleep offline keep the shift', async () => {
+    device.controls.setState({ isAirplaneMode: true });
+    await resumeApp(services);
+    device.controls.advanceClock(30 * MS_PER_MINUTE);
+
+    await resumeApp(services);
+
+    const [{ triggerAtMs }] = listScheduledNotifications(device);
+    expect(getMinutesAfterPrompt(triggerAtMs)).toBeCloseTo(offsetMinutes, 0);
+  });
+
   test("the response is accepted with a startedAt on the server's clock", async () => {
     await setServerTime(prompts[0].scheduledAt);
     device.controls.setNow(listScheduledNotifications(device)[0].triggerAtMs);

@@ -7,6 +7,7 @@ import {
   killServices,
   relaunchServices,
   resumeApp,
+  setAirplaneMode,
   setClocks,
 } from '../../support/testDevice';
 
@@ -19,6 +20,7 @@ beforeEach(async () => {
 describe('the push channel', () => {
   test.each([
     ['in the background', () => device.controls.setState({ isAppActive: false })],
+    ['offline', () => device.controls.setState({ isAirplaneMode: true })],
     ['at sign-out', () => services.session.signOut()],
   ])('is closed %s', async (_description, changeState) => {
     expect(device.controls.getIsPushRegistered()).toBe(true);
@@ -26,6 +28,14 @@ describe('the push channel', () => {
     await changeState();
 
     expect(device.controls.getIsPushRegistered()).toBe(false);
+  });
+
+  test('is opened again on reconnect', async () => {
+    await setAirplaneMode(services, true);
+
+    await setAirplaneMode(services, false);
+
+    expect(device.controls.getIsPushRegistered()).toBe(true);
   });
 
   test.each([
