@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 const HEALTHY_STATUS = 204;
 const ONLINE_PROBE_INTERVAL_MS = 60_000;
+const OFFLINE_PROBE_INTERVAL_MS = 30_000;
 
 /** Tracks whether the API is reachable: true, false, or null while that is unknown. */
 export function createNetwork(apiUrl) {
@@ -12,6 +13,7 @@ export function createNetwork(apiUrl) {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityLongTimeout: ONLINE_PROBE_INTERVAL_MS,
+    reachabilityShortTimeout: OFFLINE_PROBE_INTERVAL_MS,
     useNativeReachability: false,
     // On Android each system event still carries the system's own verdict, which is false wherever
     // Google's probe is blocked, and NetInfo emits no correction while this result is unchanged.

@@ -1,7 +1,7 @@
 const HEARTBEAT_INTERVAL_MS = 45_000;
 const REPLY_TIMEOUT_MS = 15_000;
 const FIRST_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 60_000;
+const MAX_RETRY_DELAY_MS = 300_000;
 
 /** The jitter spreads out the reconnections of all phones after a server restart. */
 function getRetryDelayMs(failureCount) {

@@ -3,7 +3,8 @@ import { getOpenPrompt } from './studyState';
 
 const PROMPT_CHECK_INTERVAL_MS = MS_PER_SECOND;
 const TIME_ZONE_CHECK_INTERVAL_MS = 10 * MS_PER_SECOND;
-const FAILED_SYNC_CHECK_INTERVAL_MS = MS_PER_MINUTE;
+// A sync makes up to 8 requests, and an idle app should average less than one a minute.
+const FAILED_SYNC_CHECK_INTERVAL_MS = 10 * MS_PER_MINUTE;
 
 /**
  * Polls for the changes that the system sends no event for. A check that finds no change makes no
@@ -18,8 +19,7 @@ export function startForegroundTimers({ stores, clock, notifications, sync, ques
     questionnaire.discardStaleDraft();
     const previousPromptId = openPromptId;
     openPromptId = getOpenPrompt({ stores, clock })?.id;
-    if (previousPromptId && previousPromptId !== openPromptId)
-      notifications.scheduleNotifications();
+    if (previousPromptId !== openPromptId) notifications.scheduleNotifications();
   }
 
   function checkTimeZone() {

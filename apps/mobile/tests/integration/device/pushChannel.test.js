@@ -128,7 +128,7 @@ test('retries after the server refuses the handshake', async () => {
   expect(request.headers.authorization).toBe('Bearer token-2');
 });
 
-test('doubles the retry delay up to one minute', async () => {
+test('doubles the retry delay up to five minutes', async () => {
   jest.spyOn(Math, 'random').mockReturnValue(1);
   jest.setSystemTime(0);
   const attemptSeconds = [];
@@ -138,9 +138,9 @@ test('doubles the retry delay up to one minute', async () => {
   });
 
   channel.register();
-  await jest.advanceTimersByTimeAsync(200_000);
+  await jest.advanceTimersByTimeAsync(900_000);
 
-  expect(attemptSeconds).toEqual([0, 2, 6, 14, 30, 62, 122, 182]);
+  expect(attemptSeconds).toEqual([0, 2, 6, 14, 30, 62, 126, 254, 510, 810]);
 });
 
 test('does not reconnect after unregister', async () => {

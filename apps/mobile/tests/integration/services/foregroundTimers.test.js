@@ -37,14 +37,36 @@ test('a zone change is reported while the app stays in the foreground', async ()
   expect(getParticipant(services).timeZone).toBe('Asia/Tokyo');
 });
 
-test('a failed sync is repeated within a minute', async () => {
+test('a failed sync is repeated within 10 minutes', async () => {
   device.transport.injectFault('GET /plan', replyAsProxy(503), { count: 1 });
   await services.sync.syncPlan();
   expect(services.stores.runtime.getState().syncError).toMatchObject({ code: 'server_error' });
 
-  await advanceTimers(MS_PER_MINUTE);
+  await advanceTimers(10 * MS_PER_MINUTE);
 
   expect(services.stores.runtime.getState().syncError).toBeNull();
+});
+
+test('a sync that always fails at its last step averages under one request a minute', async () => {
+  device.transport.injectFault('PUT /participant/device-report', replyAsProxy(503));
+  await services.sync.syncPlan();
+  const initialRequestCount = device.transport.requests.length;
+
+  for (let minute = 0; minute < 30; minute += 1) {
+    await advanceTimers(MS_PER_MINUTE);
+  }
+
+  expect(device.transport.requests.length - initialRequestCount).toBeLessThan(30);
+});
+
+test('a prompt that falls due in the foreground does not wait for a late alarm', async () => {
+  const { scheduledNotifications } = device.controls.getState();
+  await moveToPrompt(device, prompts[0]);
+  device.controls.setState({ scheduledNotifications, presentedNotifications: [] });
+
+  await advanceTimers(MS_PER_SECOND);
+
+  expect(listPresentedNotifications(device)).toMatchObject([{ id: prompts[0].id }]);
 });
 
 test('a notification is dismissed when its prompt expires in the foreground', async () => {

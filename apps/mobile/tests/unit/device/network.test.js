@@ -23,6 +23,10 @@ test('probes /health once a minute on both platforms', () => {
   });
 });
 
+test('probes an unreachable API twice a minute', () => {
+  expect(configuration.reachabilityShortTimeout).toBe(30_000);
+});
+
 test.each([
   [204, true],
   [200, false],
