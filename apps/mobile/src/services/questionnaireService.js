@@ -1,4 +1,4 @@
-import { addQueueItem, isPhotoQueued } from '../store/responseQueue';
+import { isPhotoQueued } from '../store/responseQueue';
 import { buildQueueItem, createDraft } from './draft';
 import { ignoreOperationalError, PromptExpiredError } from './errors';
 import { canAnswerPrompts, listPrompts } from './studyState';
@@ -89,20 +89,20 @@ export function createQuestionnaireService({ device, stores, api, clock, notific
       language: stores.preferences.getState().language,
       submittedAt: getTimestampNotBefore(draft.startedAt),
     });
-    await addQueueItem(stores, item);
+    await sync.saveResponse(item);
     discardDraft();
-    notifications.scheduleNotifications();
     sync.flushResponseQueue();
     return item.id;
   }
 
   /**
-   * Resolves to the response's id once it is on disk. Rejects with a StorageError, which leaves the
+   * Resolves to the response's id once it is saved. Rejects with a StorageError, which leaves the
    * draft intact, or with a PromptExpiredError. Concurrent calls share one submission.
    */
   function submitDraft() {
     activeSubmission ??= enqueueDraft().finally(() => {
       activeSubmission = null;
+      notifications.scheduleNotifications();
     });
     return activeSubmission;
   }

@@ -1,6 +1,12 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@nosenote/domain';
 import { MutationObserver } from '@tanstack/react-query';
-import { listPendingItems, listQueueItems } from '../store/responseQueue';
+import {
+  addQueueItem,
+  listPendingItems,
+  listQueueItems,
+  removeQueueItems,
+} from '../store/responseQueue';
+import { StorageError } from '../store/storageError';
 import { ignoreOperationalError, isOperationalError } from './errors';
 import { createResponseUploader } from './responseUploader';
 import { createSerialTask } from './serialTask';
@@ -53,5 +59,25 @@ export function createResponseSync({ device, stores, api, queryClient, onItemsSe
     await attempt.catch(ignoreOperationalError);
   }
 
-  return { flushResponseQueue, waitUntilIdle: flushTask.waitUntilIdle };
+  /** Makes one attempt to send `item` from memory, and resolves to whether the API has judged it. */
+  async function sendUnsavedItem(item) {
+    const isStillPending = ({ id, syncState }) => id === item.id && syncState === 'pending';
+    await addQueueItem(stores, item, { isWriteOptional: true });
+    await flushResponseQueue();
+    if (!stores.responseQueue.getState().items.some(isStillPending)) return true;
+    await removeQueueItems(stores, isStillPending);
+    return false;
+  }
+
+  /** Resolves once `item` is on disk or, if the disk is full, once the API has received it. */
+  async function saveResponse(item) {
+    try {
+      await addQueueItem(stores, item);
+    } catch (error) {
+      const isSent = error instanceof StorageError && (await sendUnsavedItem(item));
+      if (!isSent) throw error;
+    }
+  }
+
+  return { saveResponse, flushResponseQueue, waitUntilIdle: flushTask.waitUntilIdle };
 }

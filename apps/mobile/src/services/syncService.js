@@ -8,7 +8,7 @@ export function createSyncService(dependencies) {
     // A synced response can change the payout, and a rejected 40th one resumes the prompts.
     onItemsSettled: () => planSync.syncPlan(),
   });
-  const { flushResponseQueue } = responseSync;
+  const { saveResponse, flushResponseQueue } = responseSync;
   const planSync = createPlanSync({ ...dependencies, flushResponseQueue });
   const { syncPlan } = planSync;
 
@@ -23,5 +23,5 @@ export function createSyncService(dependencies) {
     await dependencies.notifications.waitUntilIdle();
   }
 
-  return { syncPlan, flushResponseQueue, syncAll, waitUntilIdle };
+  return { syncPlan, saveResponse, flushResponseQueue, syncAll, waitUntilIdle };
 }

@@ -16,8 +16,11 @@ export function isPhotoQueued(stores, fileName) {
   return stores.responseQueue.getState().items.some(item => item.photoFileName === fileName);
 }
 
-export function addQueueItem(stores, item) {
-  return stores.responseQueue.commitState(({ items }) => ({ items: [...items, item] }));
+export function addQueueItem(stores, item, commitOptions) {
+  return stores.responseQueue.commitState(
+    ({ items }) => ({ items: [...items, item] }),
+    commitOptions
+  );
 }
 
 /** A full disk must not stop uploads. A lost update only repeats a request that is safe to repeat. */

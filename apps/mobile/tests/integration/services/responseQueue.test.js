@@ -57,9 +57,19 @@ describe('submitDraft', () => {
 describe('a storage failure', () => {
   const WRITE_FAILURE = { storageFailures: { keyValueStorage: ['write'] } };
 
-  test('rejects the submission without counting it', async () => {
+  test('resolves an online submission once the server has the response', async () => {
     await fillDraft(services, prompts[0]);
     device.controls.setState(WRITE_FAILURE);
+
+    const responseId = await services.questionnaire.submitDraft();
+
+    expect(listSyncStates(services)).toEqual(['synced']);
+    expect(await listServerResponseIds(participant)).toEqual([responseId]);
+  });
+
+  test('rejects an offline submission without counting it', async () => {
+    await fillDraft(services, prompts[0]);
+    device.controls.setState({ ...WRITE_FAILURE, isAirplaneMode: true });
 
     await expect(services.questionnaire.submitDraft()).rejects.toMatchObject({
       code: 'storage_failed',
@@ -70,9 +80,9 @@ describe('a storage failure', () => {
 
   test('leaves the draft with its photo for a second submission', async () => {
     await fillDraft(services, prompts[0], { description: 'Rain' });
-    device.controls.setState(WRITE_FAILURE);
+    device.controls.setState({ ...WRITE_FAILURE, isAirplaneMode: true });
     await expect(services.questionnaire.submitDraft()).rejects.toThrow();
-    device.controls.setState({ storageFailures: {} });
+    device.controls.setState({ storageFailures: {}, isAirplaneMode: false });
 
     await services.questionnaire.submitDraft();
     await services.sync.waitUntilIdle();
