@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 const DEFAULT_SIZE = 40;
 const ICON_SIZE_RATIO = 0.52;
 
-export function IconCircle({ name, size = DEFAULT_SIZE, isDirectional }) {
+export function IconCircle({ name, size = DEFAULT_SIZE }) {
   const { colors } = useTheme();
 
   return (
@@ -14,12 +14,7 @@ export function IconCircle({ name, size = DEFAULT_SIZE, isDirectional }) {
       colors={colors.primaryGradient}
       style={[styles.circle, { width: size, height: size, borderRadius: size / 2 }]}
     >
-      <Icon
-        name={name}
-        size={Math.round(size * ICON_SIZE_RATIO)}
-        color={colors.onPrimary}
-        isDirectional={isDirectional}
-      />
+      <Icon name={name} size={Math.round(size * ICON_SIZE_RATIO)} color={colors.onPrimary} />
     </LinearGradient>
   );
 }

@@ -16,14 +16,14 @@ function createOption(value, label, icon) {
 export function PlaceStep({ stepNavigation }) {
   const { t } = useTranslation();
   const scrollRef = useRef(null);
-  const isReducedMotion = useReducedMotion();
+  const isMotionReduced = useReducedMotion();
   const [placeType, setPlaceType] = useDraftField('placeType');
   const [indoor, setIndoor] = useDraftField('indoor');
 
   // On a small screen the second question, which Next waits for, is below the visible area.
   function selectPlaceType(type) {
     setPlaceType(type);
-    if (indoor === null) scrollRef.current.scrollToEnd({ animated: !isReducedMotion });
+    if (indoor === null) scrollRef.current.scrollToEnd({ animated: !isMotionReduced });
   }
 
   return (

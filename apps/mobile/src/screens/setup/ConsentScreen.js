@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice } from '../../components/common/ErrorNotice';
-import { LoadingView } from '../../components/common/LoadingView';
+import { QueryFallback } from '../../components/common/QueryFallback';
 import { Screen } from '../../components/common/Screen';
 import { ConsentForm } from '../../components/setup/ConsentForm';
 import { SetupIntro } from '../../components/setup/SetupIntro';
@@ -25,11 +24,7 @@ export function ConsentScreen({ navigation }) {
     return (
       <Screen>
         <SetupIntro title={t('setup.consent.title')} body={t('setup.consent.body')} />
-        {consent.isError ? (
-          <ErrorNotice error={consent.error} onRetry={consent.refetch} />
-        ) : (
-          <LoadingView />
-        )}
+        <QueryFallback query={consent} />
       </Screen>
     );
   }
