@@ -50,6 +50,7 @@ export function QuestionnaireForm({ submission }) {
         {QUESTIONNAIRE_STEPS.map(step => (
           <View
             key={step}
+            collapsable={false}
             aria-hidden={step !== currentStep}
             style={[styles.fill, step !== currentStep && styles.inactivePage]}
           >
