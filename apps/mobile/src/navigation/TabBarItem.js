@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../styles/layout';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
@@ -10,6 +10,8 @@ import { useTheme } from '../hooks/useTheme';
 
 const MAX_LABEL_FONT_SCALE = 1.7;
 const BADGE_MIN_WIDTH = 18;
+// `tab` maps to no VoiceOver trait, so iOS would read the item as static text.
+const ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBarItem({ icon, title, unreadCount = 0, isSelected, onPress }) {
   const { t } = useTranslation();
@@ -20,7 +22,7 @@ export function TabBarItem({ icon, title, unreadCount = 0, isSelected, onPress }
 
   return (
     <Touchable
-      role="tab"
+      role={ROLE}
       aria-selected={isSelected}
       aria-label={hasBadge ? t('navigation.unreadTab', { title, count: unreadCount }) : title}
       onPress={onPress}

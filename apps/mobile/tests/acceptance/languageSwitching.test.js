@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { getLayoutDirection } from '../support/layoutDirection';
 import { createActiveParticipant } from '../support/participants';
-import { findHeading, pressButton, pressControl, renderApp } from '../support/renderApp';
+import {
+  findHeading,
+  findTab,
+  pressButton,
+  pressControl,
+  pressTab,
+  renderApp,
+} from '../support/renderApp';
 import { moveToPrompt } from '../support/testDevice';
 
 describe('after choosing Arabic in Settings', () => {
@@ -12,7 +19,7 @@ describe('after choosing Arabic in Settings', () => {
   beforeEach(async () => {
     ({ device, prompts } = await createActiveParticipant());
     ({ i18n } = await renderApp(device));
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
     await pressButton(/^Language/);
     await pressControl('radio', 'العربية');
     await findHeading('اللغة');
@@ -29,7 +36,7 @@ describe('after choosing Arabic in Settings', () => {
   ])('the tab %s is right-to-left', async (tabName, heading) => {
     await pressButton('رجوع');
 
-    await pressControl('tab', tabName);
+    await pressTab(tabName);
 
     expect(getLayoutDirection(await findHeading(heading))).toBe('rtl');
   });
@@ -37,7 +44,7 @@ describe('after choosing Arabic in Settings', () => {
   test('the tab bar is right-to-left', async () => {
     await pressButton('رجوع');
 
-    expect(getLayoutDirection(screen.getByRole('tab', { name: 'الرئيسية' }))).toBe('rtl');
+    expect(getLayoutDirection(await findTab('الرئيسية'))).toBe('rtl');
   });
 
   test('the questionnaire modal is right-to-left', async () => {

@@ -1,6 +1,6 @@
 import { SAMPLE_PHOTO_URI } from '../../dev/fakes/samplePhoto';
 import { startActiveParticipant } from './participants';
-import { findHeading, pressButton, pressControl, renderApp } from './renderApp';
+import { findHeading, pressButton, pressTab, renderApp } from './renderApp';
 import { queryDatabase } from './testApi';
 
 export const THREAD_SUBJECT = 'Late prompts';
@@ -21,7 +21,7 @@ export async function createParticipantWithThread({ hasPhoto = false } = {}) {
 
 export async function openThreadList(device) {
   const services = await renderApp(device);
-  await pressControl('tab', /^Contact/);
+  await pressTab(/^Contact/);
   return services;
 }
 

@@ -1,5 +1,5 @@
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { App } from '../../src/App';
 import { createTestServices } from './testDevice';
 
@@ -10,6 +10,7 @@ jest.mock(
 );
 
 const WINDOW_SIZE = { width: 390, height: 844, scale: 3 };
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -48,6 +49,14 @@ export async function pressControl(role, name) {
 
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+export function findTab(name) {
+  return screen.findByRole(TAB_ROLE, { name });
+}
+
+export function pressTab(name) {
+  return pressControl(TAB_ROLE, name);
 }
 
 export async function enterText(label, text) {

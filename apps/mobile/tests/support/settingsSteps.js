@@ -1,5 +1,5 @@
 import { createActiveParticipant } from './participants';
-import { pressButton, pressControl, renderApp } from './renderApp';
+import { pressButton, pressTab, renderApp } from './renderApp';
 
 /**
  * Launches the app for a new participant, created with `options`, and opens the Settings row whose
@@ -9,7 +9,7 @@ export async function openSettingsRow(rowName, options) {
   const { device, participant } = await createActiveParticipant(options);
   const services = await renderApp(device);
   await services.sync.waitUntilIdle();
-  await pressControl('tab', 'Settings');
+  await pressTab('Settings');
   await pressButton(rowName);
   return { services, device, participant };
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../styles/layout';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -7,17 +7,14 @@ export function LoadingView() {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
+  // Unlike View, ActivityIndicator does not map `aria-label` to its native prop.
   return (
-    <ActivityIndicator
-      accessible
-      aria-label={t('common.loading')}
-      size="large"
-      color={colors.accent}
-      style={styles.indicator}
-    />
+    <View accessible aria-label={t('common.loading')} style={styles.container}>
+      <ActivityIndicator size="large" color={colors.accent} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: { flexGrow: 1, padding: spacing.xxl },
+  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
 });

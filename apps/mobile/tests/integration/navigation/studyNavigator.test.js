@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createActiveParticipant, startActiveParticipant } from '../../support/participants';
-import { pressButton, renderApp } from '../../support/renderApp';
+import { FIRST_QUESTION } from '../../support/questionnaireSteps';
+import { findTab, pressButton, renderApp } from '../../support/renderApp';
 import { sendTeamReply } from '../../support/testApi';
 import { moveToPrompt } from '../../support/testDevice';
 
-const FIRST_QUESTION = 'Do you smell anything right now?';
 const REPLY_BODY = 'Yes, a cold is fine.';
 
 async function createParticipantWithReply() {
@@ -45,7 +45,7 @@ test('opens Home for a tapped reminder', async () => {
 
   await renderApp(device);
 
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(await findTab('Home')).toBeSelected();
 });
 
 test('opens the thread of the reply that launched the app', async () => {
@@ -68,7 +68,7 @@ test('closes an open modal when a reply is tapped', async () => {
   await screen.findByText(REPLY_BODY);
   await pressButton('Back');
 
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(await findTab('Home')).toBeSelected();
 });
 
 test('includes the unread count in the label of the Contact tab', async () => {
@@ -76,7 +76,5 @@ test('includes the unread count in the label of the Contact tab', async () => {
 
   await renderApp(device);
 
-  expect(
-    await screen.findByRole('tab', { name: 'Contact, 1 unread conversation' })
-  ).toBeOnTheScreen();
+  expect(await findTab('Contact, 1 unread conversation')).toBeOnTheScreen();
 });

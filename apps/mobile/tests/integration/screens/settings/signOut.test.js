@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { answerPrompt, startActiveParticipant } from '../../../support/participants';
-import { findHeading, pressButton, pressControl, renderApp } from '../../../support/renderApp';
+import { findHeading, pressButton, pressTab, renderApp } from '../../../support/renderApp';
 import { openSettingsRow } from '../../../support/settingsSteps';
 import { listServerResponses } from '../../../support/testApi';
 import { replyAsProxy } from '../../../support/testTransport';
@@ -12,7 +12,7 @@ async function openSettingsWithTwoUnsentResponses() {
   await answerPrompt(seedServices, prompts[1]);
   await seedServices.stop();
   const services = await renderApp(device);
-  await pressControl('tab', 'Settings');
+  await pressTab('Settings');
   await services.sync.waitUntilIdle();
   return { device, participant };
 }

@@ -1,7 +1,13 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '@nosenote/domain';
 import { screen } from '@testing-library/react-native';
 import { createActiveParticipant, signIn } from '../../../support/participants';
-import { enterText, findHeading, pressButton, renderApp } from '../../../support/renderApp';
+import {
+  enterText,
+  findHeading,
+  findTab,
+  pressButton,
+  renderApp,
+} from '../../../support/renderApp';
 import { findParticipantRow, openCodeEntry } from '../../../support/setupSteps';
 import { getServerTimeMs, readSignInCode } from '../../../support/testApi';
 import { createTestDevice, setClocks, startServices } from '../../../support/testDevice';
@@ -25,7 +31,7 @@ describe('signing in on a second device', () => {
   test('opens Home once the move is confirmed', async () => {
     await pressButton('Move to this phone');
 
-    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(await findTab('Home')).toBeSelected();
   });
 
   test('keeps the first device if the move is cancelled', async () => {

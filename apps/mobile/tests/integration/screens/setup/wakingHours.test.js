@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../../support/renderApp';
+import { findTab, pressButton } from '../../../support/renderApp';
 import { findParticipantRow, openOnboardingStep } from '../../../support/setupSteps';
 import { listScheduledNotifications } from '../../../support/testDevice';
 
@@ -11,7 +11,7 @@ async function setWakeEnd(clockTime) {
 
 async function startStudy() {
   await pressButton('Start the study');
-  await screen.findByRole('tab', { name: 'Home' });
+  await findTab('Home');
 }
 
 test.each([
