@@ -1,11 +1,13 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { useDevice } from '../context/ServicesContext';
 
 const MODAL_ROUTE_NAMES = ['Questionnaire', 'Summary'];
 
 /** Replaces an open modal, because iOS would present a route above it as a second modal. */
 function openRoute(navigationRef, name, params) {
+  Keyboard.dismiss();
   if (MODAL_ROUTE_NAMES.includes(navigationRef.getCurrentRoute().name)) {
     navigationRef.dispatch(StackActions.replace(name, params));
   } else {

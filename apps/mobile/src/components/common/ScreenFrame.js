@@ -7,6 +7,8 @@ import { useTheme } from '../../hooks/useTheme';
 /**
  * The navigators wrap each route in this frame: gradient, direction, safe areas and keyboard
  * avoidance. It starts at the top of the window, so it needs no `keyboardVerticalOffset`.
+ * KeyboardAvoidingView misses a keyboard that opened before it mounted, so dismiss the keyboard
+ * before pushing a route.
  */
 export function ScreenFrame({ children, hasTabBar = false }) {
   const { colors } = useTheme();

@@ -60,6 +60,8 @@ export function TextField({
         keyboardAppearance={colorScheme}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
+        // iOS scrolls the screen to a multiline input's caret only if the input cannot scroll.
+        scrollEnabled={false}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { DiscardChangesDialog } from '../../components/common/DiscardChangesDialog';
 import { ErrorNotice } from '../../components/common/ErrorNotice';
 import { LoadingView } from '../../components/common/LoadingView';
@@ -33,6 +34,11 @@ export function ThreadScreen({ navigation, route }) {
     scrollViewRef.current?.scrollToEnd({ animated: false });
   }
 
+  function openPhoto(photoKey) {
+    Keyboard.dismiss();
+    navigation.navigate('Photo', { photoKey });
+  }
+
   return (
     <>
       <Screen
@@ -50,11 +56,7 @@ export function ThreadScreen({ navigation, route }) {
         )}
         {messagesQuery.isPending && <LoadingView />}
         {messagesQuery.data?.map(message => (
-          <MessageBubble
-            key={message.id}
-            message={message}
-            onOpenPhoto={photoKey => navigation.navigate('Photo', { photoKey })}
-          />
+          <MessageBubble key={message.id} message={message} onOpenPhoto={openPhoto} />
         ))}
         <ConnectionNotice sendError={form.error} messagesQuery={messagesQuery} />
       </Screen>

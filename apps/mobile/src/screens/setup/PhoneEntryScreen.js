@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { isSupportedCountry } from 'libphonenumber-js/min';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { ErrorNotice } from '../../components/common/ErrorNotice';
 import { Notice } from '../../components/common/Notice';
@@ -49,6 +50,7 @@ export function PhoneEntryScreen({ navigation, route }) {
   const codeRequest = useMutation({ mutationFn: session.requestCode });
 
   function openCountryList() {
+    Keyboard.dismiss();
     codeRequest.reset();
     navigation.navigate('CountryList', { countryCode });
   }
@@ -71,6 +73,7 @@ export function PhoneEntryScreen({ navigation, route }) {
   }
 
   const submitNumber = handleSubmit(() => {
+    Keyboard.dismiss();
     const hasRecentCode = phoneE164 === pendingSignIn?.phoneE164 && resendDelaySeconds > 0;
     if (hasRecentCode) {
       openCodeEntry();

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { createPhoneNumber } from '../../../support/participants';
 import { enterText, findHeading, pressButton } from '../../../support/renderApp';
 import { openCodeEntry, openPhoneEntry, submitPhoneNumber } from '../../../support/setupSteps';
@@ -57,6 +57,14 @@ test.each([
   await submitPhoneNumber(createPhoneNumber());
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('dismisses the keyboard before code entry opens', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await openCodeEntry();
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('keeps the number after a failed request', async () => {
