@@ -1,11 +1,11 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useServices } from '../context/ServicesContext';
 import { createMessageSender } from '../services/messageSender';
 import { queryKeys } from '../services/queryKeys';
 import { useParticipant } from './useParticipant';
-import { PICK_PHOTO_MUTATION_KEY } from './usePhotoPicker';
+import { usePhotoPicker } from './usePhotoPicker';
 
 /**
  * The form state of a contact message, with the fields `body`, `photoFileName` and those of
@@ -18,8 +18,13 @@ export function useMessageForm({ defaultValues, postMessage }) {
   const { control, formState, handleSubmit, reset, setFocus } = useForm({
     defaultValues: { ...defaultValues, body: '', photoFileName: null },
   });
-  const photoFileName = useWatch({ control, name: 'photoFileName' });
-  const isPickingPhoto = useIsMutating({ mutationKey: PICK_PHOTO_MUTATION_KEY }) > 0;
+  const { field: photoField } = useController({
+    control,
+    name: 'photoFileName',
+    rules: { deps: 'body' },
+  });
+  const photoFileName = photoField.value;
+  const photoPicker = usePhotoPicker(photoField.onChange);
 
   // The cleanup runs when the photo is sent, removed or discarded with the screen.
   useEffect(() => {
@@ -41,8 +46,10 @@ export function useMessageForm({ defaultValues, postMessage }) {
     setFocus,
     // The server stores no photo after a deletion request.
     canAttachPhoto: !isDeletionRequested,
+    photoFileName,
+    photoPicker,
+    removePhoto: () => photoField.onChange(null),
     isDirty: formState.isDirty,
-    isPickingPhoto,
     isSending: mutation.isPending,
     error: mutation.error,
     result: mutation.data,

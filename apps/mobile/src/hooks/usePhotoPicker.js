@@ -1,8 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useDevice } from '../context/ServicesContext';
-
-export const PICK_PHOTO_MUTATION_KEY = ['pickPhoto'];
 
 /** Saves a photo from the camera or the library as a photo file and calls `onPick(fileName)`. */
 export function usePhotoPicker(onPick) {
@@ -15,8 +14,7 @@ export function usePhotoPicker(onPick) {
     return isGranted ? imagePicker.captureWithCamera() : null;
   }
 
-  const mutation = useMutation({
-    mutationKey: PICK_PHOTO_MUTATION_KEY,
+  const { mutate, reset, isPending, isError } = useMutation({
     async mutationFn(getSourceUri) {
       setIsCameraDenied(false);
       const sourceUri = await getSourceUri();
@@ -24,11 +22,14 @@ export function usePhotoPicker(onPick) {
     },
   });
 
+  // On iOS a modal route dismisses the picker, whose promise then never settles, so a blur resets.
+  useFocusEffect(useCallback(() => reset, [reset]));
+
   return {
-    capturePhoto: () => mutation.mutate(captureIfPermitted),
-    choosePhoto: () => mutation.mutate(imagePicker.pickFromLibrary),
-    isPicking: mutation.isPending,
-    hasFailed: mutation.isError,
+    capturePhoto: () => mutate(captureIfPermitted),
+    choosePhoto: () => mutate(imagePicker.pickFromLibrary),
+    isPicking: isPending,
+    hasFailed: isError,
     isCameraDenied,
   };
 }

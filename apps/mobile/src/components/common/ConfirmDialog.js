@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
@@ -26,10 +27,17 @@ export function ConfirmDialog({
   const { colors } = useTheme();
   const direction = useDirection();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
 
   useEffect(() => {
     if (isVisible) Keyboard.dismiss();
   }, [isVisible]);
+
+  // A notification tap can cover this screen. The native stack then dismisses the Modal without
+  // telling React, and a Modal that is still `visible` is never presented again.
+  useEffect(() => {
+    if (isVisible && !isFocused) onCancel();
+  }, [isVisible, isFocused, onCancel]);
 
   function handleRequestClose() {
     if (!isLoading) onCancel();
@@ -37,7 +45,7 @@ export function ConfirmDialog({
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

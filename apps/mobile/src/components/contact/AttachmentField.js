@@ -1,36 +1,33 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../styles/layout';
 import { useDevice } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { Button } from '../common/Button';
 import { FieldError } from '../common/FieldError';
 import { Notice } from '../common/Notice';
 import { AttachmentPreview } from './AttachmentPreview';
 
-/** Edits the form's `photoFileName`: the attached photo, or the buttons that attach one. */
-export function AttachmentField({ control, isDisabled }) {
+/** The attached photo, or the buttons that attach one. `form` is the result of `useMessageForm`. */
+export function AttachmentField({ form }) {
+  const { photoFileName, photoPicker, isSending } = form;
   const { t } = useTranslation();
   const { systemSettings } = useDevice();
-  const { field } = useController({ control, name: 'photoFileName', rules: { deps: 'body' } });
-  const picker = usePhotoPicker(field.onChange);
-  useAnnouncement(picker.isCameraDenied && t('contact.attachment.cameraDenied'));
+  useAnnouncement(photoPicker.isCameraDenied && t('contact.attachment.cameraDenied'));
 
-  if (field.value) {
+  if (photoFileName) {
     return (
       <AttachmentPreview
-        fileName={field.value}
-        isDisabled={isDisabled}
-        onRemove={() => field.onChange(null)}
+        fileName={photoFileName}
+        isDisabled={isSending}
+        onRemove={form.removePhoto}
       />
     );
   }
 
   const buttonProps = {
     variant: 'secondary',
-    isDisabled: isDisabled || picker.isPicking,
+    isDisabled: isSending || photoPicker.isPicking,
     style: styles.button,
   };
   return (
@@ -39,18 +36,18 @@ export function AttachmentField({ control, isDisabled }) {
         <Button
           icon="camera-outline"
           label={t('contact.attachment.camera')}
-          onPress={picker.capturePhoto}
+          onPress={photoPicker.capturePhoto}
           {...buttonProps}
         />
         <Button
           icon="images-outline"
           label={t('contact.attachment.library')}
-          onPress={picker.choosePhoto}
+          onPress={photoPicker.choosePhoto}
           {...buttonProps}
         />
       </View>
-      {picker.hasFailed && <FieldError message={t('contact.attachment.failed')} />}
-      {picker.isCameraDenied && (
+      {photoPicker.hasFailed && <FieldError message={t('contact.attachment.failed')} />}
+      {photoPicker.isCameraDenied && (
         <Notice
           icon="camera"
           body={t('contact.attachment.cameraDenied')}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { MIN_CONTROL_SIZE, radii, spacing } from '../../../styles/layout';
@@ -18,12 +17,9 @@ function SendButton({ isSending, isDisabled, onPress }) {
 
   if (isSending) {
     return (
-      <ActivityIndicator
-        accessible
-        aria-label={t('common.loading')}
-        color={colors.onPrimary}
-        style={style}
-      />
+      <View accessible aria-label={t('common.loading')} style={style}>
+        <ActivityIndicator color={colors.onPrimary} />
+      </View>
     );
   }
   return (
@@ -46,7 +42,7 @@ export function Composer({ form }) {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const hasPhoto = Boolean(useWatch({ control, name: 'photoFileName' }));
+  const hasPhoto = Boolean(form.photoFileName);
 
   // A small screen has no room for both the keyboard and the picker's buttons.
   function togglePicker() {
@@ -65,6 +61,7 @@ export function Composer({ form }) {
       isLabelHidden
       placeholder={t('contact.composer.body')}
       readOnly={isSending}
+      scrollEnabled
       onFocus={() => setIsPickerOpen(false)}
       containerStyle={!isLargeText && styles.fieldInRow}
       style={styles.input}
@@ -73,7 +70,7 @@ export function Composer({ form }) {
 
   return (
     <>
-      {(isPickerOpen || hasPhoto) && <AttachmentField control={control} isDisabled={isSending} />}
+      {(isPickerOpen || hasPhoto) && <AttachmentField form={form} />}
       {isLargeText && bodyField}
       <View style={styles.row}>
         {form.canAttachPhoto && (
@@ -90,7 +87,7 @@ export function Composer({ form }) {
         {!isLargeText && bodyField}
         <SendButton
           isSending={isSending}
-          isDisabled={!form.isDirty || form.isPickingPhoto}
+          isDisabled={!form.isDirty || form.photoPicker.isPicking}
           onPress={handleSend}
         />
       </View>
@@ -103,6 +100,7 @@ const styles = StyleSheet.create({
   fieldInRow: { flex: 1 },
   input: { minHeight: MIN_CONTROL_SIZE, maxHeight: MAX_INPUT_HEIGHT },
   sendButton: {
+    justifyContent: 'center',
     width: MIN_CONTROL_SIZE,
     height: MIN_CONTROL_SIZE,
     marginStart: 'auto',

@@ -32,7 +32,7 @@ export function NewThreadScreen({ navigation }) {
             {form.error && <SendErrorNotice error={form.error} />}
             <Button
               label={t('contact.composer.send')}
-              isDisabled={form.isPickingPhoto}
+              isDisabled={form.photoPicker.isPicking}
               isLoading={isSending}
               onPress={form.submitMessage}
             />
@@ -48,7 +48,7 @@ export function NewThreadScreen({ navigation }) {
           onSubmitEditing={() => form.setFocus('body')}
         />
         <BodyField control={control} readOnly={isSending} />
-        {form.canAttachPhoto && <AttachmentField control={control} isDisabled={isSending} />}
+        {form.canAttachPhoto && <AttachmentField form={form} />}
       </Screen>
       <DiscardChangesDialog hasChanges={form.isDirty && !threadId} />
     </>
