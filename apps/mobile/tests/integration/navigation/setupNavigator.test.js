@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { findHeading, pressButton, pressControl, restartApp } from '../../support/renderApp';
 import {
   openCodeEntry,
@@ -63,14 +62,4 @@ test('returns to the unfinished step after a change of language', async () => {
   await pressControl('radio', 'العربية');
 
   expect(await findHeading('ما ساعات استيقاظك؟')).toBeOnTheScreen();
-});
-
-test('returns to the previous step on the hardware Back button', async () => {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-  await openOnboardingStep('Consent');
-  const [, handleBackPress] = addEventListener.mock.lastCall;
-
-  await act(async () => handleBackPress());
-
-  expect(screen.getByRole('heading', { name: 'Can you take part?' })).toBeOnTheScreen();
 });

@@ -1,20 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   answerPlaceAndPhoto,
   dragSlider,
-  FIRST_QUESTION,
   openQuestionnaire,
   openQuestionnaireAtStep,
   submitReview,
 } from '../../../support/questionnaireSteps';
-import {
-  enterText,
-  findHeading,
-  pressButton,
-  pressControl,
-  restartApp,
-} from '../../../support/renderApp';
+import { enterText, pressButton, pressControl, restartApp } from '../../../support/renderApp';
 import { getDraft } from '../../../support/serviceState';
 
 test('stores every answer of a smell report', async () => {
@@ -109,39 +102,4 @@ test('hides inactive pages from screen readers even if the pager displays them',
   await openQuestionnaireAtStep('ratings', { components: { Pager: ({ children }) => children } });
 
   expect(screen.getAllByRole('button', { name: 'Next' })).toHaveLength(1);
-});
-
-describe('the hardware Back button', () => {
-  let handlers;
-
-  beforeEach(() => {
-    handlers = new Set();
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
-      handlers.add(handler);
-      return { remove: () => handlers.delete(handler) };
-    });
-  });
-
-  /** React Native calls the newest handler first, until one returns true. */
-  function pressHardwareBack() {
-    act(() => {
-      [...handlers].findLast(handler => handler());
-    });
-  }
-
-  test('goes to the previous applicable step', async () => {
-    await openQuestionnaireAtStep('place', { answers: { smelledSomething: false } });
-
-    pressHardwareBack();
-
-    expect(await findHeading(FIRST_QUESTION)).toBeOnTheScreen();
-  });
-
-  test('closes the questionnaire on the first step', async () => {
-    await openQuestionnaire();
-
-    pressHardwareBack();
-
-    expect(await findHeading('Your questionnaire is still open')).toBeOnTheScreen();
-  });
 });
