@@ -1,3 +1,4 @@
+import { runDailyJob } from '../src/jobs/dailyJob.js';
 import { dateTimeSchema, defineObject } from '../src/schemas/common.js';
 import { PARTICIPANT_LOGINS, TEAM_LOGINS } from './logins.js';
 
@@ -19,5 +20,10 @@ export async function registerDevRoutes(app) {
       clock.setNow(request.body.now);
       return { now: clock.getNow() };
     },
+  });
+  // The job's schedule would follow the real clock instead of the adjustable one.
+  app.post('/dev/daily-job', { schema }, async (request, reply) => {
+    await runDailyJob(app.context);
+    return reply.code(204).send();
   });
 }
