@@ -165,7 +165,8 @@ const ANSWER_COLUMNS = [
     name: 'place_type',
     type: 'string',
     constraints: { enum: PLACE_TYPES },
-    description: 'Self-reported kind of place.',
+    description:
+      'Self-reported kind of place. It is asked independently of indoor, so "outdoors" with indoor = 1 can occur.',
     question: 'Where are you?',
   },
   {
