@@ -57,8 +57,7 @@ export function createParticipantApi(clientOptions) {
     openSession,
     closeSession,
     refreshAccessToken: async () => getSessionClient().refreshAccessToken(),
-    // Without a body axios sends a form content type, which the API does not parse.
-    signOut: () => sendRequest('post', '/auth/sign-out', { data: {} }),
+    signOut: () => sendRequest('post', '/auth/sign-out'),
 
     getConsent: language => sendRequest('get', '/consent', { params: { language } }),
     getParticipant: () => sendRequest('get', '/participant'),
@@ -79,6 +78,6 @@ export function createParticipantApi(clientOptions) {
     getMessages: async threadId =>
       (await sendRequest('get', `/threads/${threadId}/messages`)).messages,
     sendMessage: (threadId, data) => sendRequest('post', `/threads/${threadId}/messages`, { data }),
-    markThreadRead: threadId => sendRequest('post', `/threads/${threadId}/read`, { data: {} }),
+    markThreadRead: threadId => sendRequest('post', `/threads/${threadId}/read`),
   };
 }
