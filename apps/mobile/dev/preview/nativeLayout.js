@@ -44,6 +44,8 @@ export function simulateNativeLayout({ fontScale, insets }) {
     /* On a phone, 'left' and 'right' mean start and end for a Text, but not for a TextInput. */
     [style*="text-align: left"]:not(input, textarea) { text-align: start !important; }
     [style*="text-align: right"]:not(input, textarea) { text-align: end !important; }
+    /* Yoga lets a Text shrink below the width of its longest word. */
+    [style*="font-size"]:not([style*="ionicons"]) { min-width: 0; }
     /* In a browser the slider's 'inverted' prop reverses the value, but not the drawing. */
     [dir="rtl"] [data-testid^="slider-"] { direction: rtl; }
     input, textarea { outline: none; }

@@ -37,7 +37,7 @@ export function AppText({
   ...textProps
 }) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width: windowWidth } = useWindowDimensions();
   const appLanguage = useLanguage();
 
   return (
@@ -49,6 +49,7 @@ export function AppText({
           variant,
           isBold,
           fontScale,
+          windowWidth,
           maxFontScale,
           language: language ?? appLanguage,
         }),

@@ -43,7 +43,13 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
-      style={[styles.button, variant !== 'text' && styles.filled, surfaceStyle, style]}
+      style={[
+        styles.button,
+        variant !== 'text' && styles.filled,
+        isLargeText && styles.withLargeText,
+        surfaceStyle,
+        style,
+      ]}
       {...touchableProps}
     >
       {gradient && <LinearGradient colors={gradient} style={styles.gradient} />}
@@ -69,6 +75,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   filled: { minHeight: MIN_CONTROL_SIZE + spacing.xs, paddingHorizontal: spacing.base },
+  withLargeText: { paddingHorizontal: spacing.xs },
   outlined: { borderWidth: 1 },
   gradient: { position: 'absolute', inset: 0, borderRadius: radii.control },
   label: { flexShrink: 1 },

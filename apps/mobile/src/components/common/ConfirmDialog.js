@@ -5,6 +5,7 @@ import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../../styles/layout';
 import { useDirection } from '../../hooks/useDirection';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -27,6 +28,7 @@ export function ConfirmDialog({
   const { colors } = useTheme();
   const direction = useDirection();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const isFocused = useIsFocused();
 
   useEffect(() => {
@@ -63,9 +65,9 @@ export function ConfirmDialog({
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContent}
+          contentContainerStyle={[styles.scrollContent, isLargeText && styles.narrowMargins]}
         >
-          <Card style={styles.dialog}>
+          <Card style={!isLargeText && styles.dialog}>
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
@@ -95,6 +97,7 @@ export function ConfirmDialog({
 const styles = StyleSheet.create({
   scrim: { flex: 1 },
   scrollContent: { flexGrow: 1, justifyContent: 'center', padding: spacing.base },
+  narrowMargins: { paddingHorizontal: spacing.sm },
   dialog: { padding: spacing.lg },
   actions: { gap: spacing.xs, marginTop: spacing.sm },
 });

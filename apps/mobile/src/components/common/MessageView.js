@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../../styles/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
@@ -10,13 +11,14 @@ const MAX_TEXT_WIDTH = 320;
 /** An empty state or an outcome, centered in the free space, with `children` below the text. */
 export function MessageView({ icon, title, body, children }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.container}>
       <View style={[styles.iconRing, { backgroundColor: colors.accentSurface }]}>
         <IconCircle name={icon} size={ICON_CIRCLE_SIZE} />
       </View>
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isLargeText && styles.narrowTexts]}>
         <AppText role="heading" variant="heading" isCentered>
           {title}
         </AppText>
@@ -39,5 +41,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   iconRing: { alignSelf: 'center', padding: spacing.base, borderRadius: radii.round },
-  texts: { alignSelf: 'center', gap: spacing.sm, width: '100%', maxWidth: MAX_TEXT_WIDTH },
+  texts: { gap: spacing.sm },
+  narrowTexts: { alignSelf: 'center', width: '100%', maxWidth: MAX_TEXT_WIDTH },
 });

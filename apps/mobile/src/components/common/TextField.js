@@ -26,14 +26,20 @@ export function TextField({
   ...inputProps
 }) {
   const { colors, colorScheme } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width: windowWidth } = useWindowDimensions();
   const language = useLanguage();
   const appDirection = useDirection();
   const [isFocused, setIsFocused] = useState(false);
 
   const direction = isLeftToRight ? 'ltr' : appDirection;
   // A lineHeight shifts the text of a single-line input off center on iOS.
-  const { lineHeight, ...fontStyle } = getFontStyle({ variant, language, fontScale, maxFontScale });
+  const { lineHeight, ...fontStyle } = getFontStyle({
+    variant,
+    language,
+    fontScale,
+    windowWidth,
+    maxFontScale,
+  });
   const validBorderColor = isFocused ? colors.accent : colors.border;
   const borderColor = error ? colors.error : validBorderColor;
 

@@ -9,6 +9,9 @@ import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
 import { Touchable } from './Touchable';
 
+// Fits "12:30 AM", so that the times of adjacent fields have the same width.
+const MIN_TIME_WIDTH = 108;
+
 /** Shows the wall-clock time `value` ("HH:mm"), and the system's time picker while `isOpen`. */
 export function TimeField({ icon, label, value, isOpen, onOpen, onClose, onChange }) {
   const { TimePicker } = useDevice().components;
@@ -49,5 +52,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: MIN_CONTROL_SIZE },
   column: { gap: spacing.sm },
   labelInRow: { flex: 1 },
-  time: { padding: spacing.md, borderRadius: radii.control },
+  time: { minWidth: MIN_TIME_WIDTH, padding: spacing.md, borderRadius: radii.control },
 });

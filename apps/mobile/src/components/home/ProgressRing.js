@@ -60,7 +60,7 @@ export function ProgressRing({ completedCount }) {
       <AppText tone="secondary" maxFontScale={MAX_FONT_SCALE}>
         {t('home.progress.target', counts)}
       </AppText>
-      <View style={[styles.mark, { backgroundColor: markColor, borderColor: colors.accent }]}>
+      <View style={[styles.mark, { backgroundColor: markColor, borderColor: markTextColor }]}>
         <AppText variant="caption" isBold maxFontScale={1} style={{ color: markTextColor }}>
           {formatNumber(BASE_AWARD_RESPONSE_COUNT)}
         </AppText>

@@ -7,8 +7,9 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
+const DOT_SIZE = 36;
 const APPEARANCES_BY_STATE = {
-  answered: { icon: 'checkmark', colorToken: 'card', surfaceToken: 'success' },
+  answered: { icon: 'checkmark-sharp', colorToken: 'card', surfaceToken: 'success' },
   expired: { icon: 'remove', colorToken: 'textSecondary', surfaceToken: 'track' },
   open: { icon: 'notifications', colorToken: 'onPrimary', surfaceToken: 'primary' },
 };
@@ -40,6 +41,12 @@ export function PromptStatusDot({ prompt }) {
 const styles = StyleSheet.create({
   column: { alignItems: 'center', gap: spacing.xs, minWidth: '25%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, width: '100%' },
-  dot: { padding: spacing.sm, borderRadius: radii.round },
+  dot: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radii.round,
+  },
   texts: { flexShrink: 1 },
 });

@@ -27,5 +27,5 @@ export function StatusCard({ icon, title, outlineColor, action, children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: spacing.xs },
 });

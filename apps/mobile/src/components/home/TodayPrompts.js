@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../styles/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePrompts } from '../../hooks/usePrompts';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
@@ -9,13 +10,14 @@ import { PromptStatusDot } from './PromptStatusDot';
 /** Shows only prompts that have fallen due, so that the next one cannot be anticipated. */
 export function TodayPrompts() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const { todayPrompts } = usePrompts();
   const hasPrompts = todayPrompts.length > 0;
 
   return (
     <View style={[styles.section, { borderColor: colors.divider }]}>
-      <AppText variant="label" tone="secondary" isCentered>
+      <AppText variant="label" tone="secondary" isCentered={!(isLargeText && hasPrompts)}>
         {hasPrompts ? t('home.today.title') : t('home.today.empty')}
       </AppText>
       {hasPrompts && (

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { iconSizes, MIN_CONTROL_SIZE, OUTLINE_WIDTH, spacing } from '../../../styles/layout';
+import { iconSizes, MIN_CONTROL_SIZE, OUTLINE_WIDTH, radii, spacing } from '../../../styles/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -8,6 +9,7 @@ import { Touchable } from '../common/Touchable';
 /** It has an icon in both states, so that selecting it does not move the other chips. */
 export function CategoryChip({ label, isSelected, onPress }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable
@@ -16,6 +18,7 @@ export function CategoryChip({ label, isSelected, onPress }) {
       onPress={onPress}
       style={[
         styles.chip,
+        isLargeText && styles.fullWidth,
         { backgroundColor: colors.card, borderColor: colors.divider },
         isSelected && { backgroundColor: colors.accentSurface, borderColor: colors.accent },
       ]}
@@ -45,5 +48,6 @@ const styles = StyleSheet.create({
     borderWidth: OUTLINE_WIDTH,
     borderRadius: MIN_CONTROL_SIZE / 2,
   },
+  fullWidth: { width: '100%', paddingVertical: spacing.sm, borderRadius: radii.control },
   label: { flexShrink: 1 },
 });

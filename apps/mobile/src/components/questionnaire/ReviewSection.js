@@ -1,27 +1,40 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../styles/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 
 export function ReviewSection({ step, onEdit, children }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const title = t(`questionnaire.review.sections.${step}`);
+  const heading = (
+    <AppText role="heading" variant="label" tone="secondary" isBold>
+      {title}
+    </AppText>
+  );
+  const editButtonProps = {
+    label: t('questionnaire.review.edit'),
+    'aria-label': t('questionnaire.review.editSection', { section: title }),
+    onPress: () => onEdit(step),
+  };
 
+  if (isLargeText) {
+    return (
+      <Card>
+        {heading}
+        <View>{children}</View>
+        <Button variant="secondary" {...editButtonProps} />
+      </Card>
+    );
+  }
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" variant="label" tone="secondary" isBold>
-          {title}
-        </AppText>
-        <Button
-          variant="text"
-          label={t('questionnaire.review.edit')}
-          aria-label={t('questionnaire.review.editSection', { section: title })}
-          onPress={() => onEdit(step)}
-          style={styles.editButton}
-        />
+        {heading}
+        <Button variant="text" style={styles.editButton} {...editButtonProps} />
       </View>
       {children}
     </Card>

@@ -36,5 +36,5 @@ export function SmellStep({ stepNavigation }) {
 
 const styles = StyleSheet.create({
   choices: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
-  tile: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
+  tile: { gap: spacing.lg, paddingHorizontal: spacing.md, paddingVertical: spacing.xxl },
 });

@@ -10,7 +10,7 @@ export function IconListItem({ icon, text }) {
   const isLargeText = useIsLargeText();
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.withoutIcon]}>
       {!isLargeText && <Icon name={icon} color={colors.accent} />}
       <AppText style={styles.text}>{text}</AppText>
     </View>
@@ -19,5 +19,6 @@ export function IconListItem({ icon, text }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
+  withoutIcon: { paddingVertical: spacing.sm },
   text: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { iconSizes, radii, spacing } from '../../../styles/layout';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { ResponseDot } from './ResponseDot';
@@ -24,14 +25,17 @@ function LegendItem({ isSmell, label }) {
 /** The share of "nothing" reports, above a grid with one dot for each response. */
 export function NothingShareCard({ nothingShare, responseCount, smellCount }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
 
   return (
     <LinearGradient colors={colors.primaryGradient} style={styles.card}>
-      <View style={styles.decoration}>
-        <ScentLines size={DECORATION_SIZE} color="white" />
-      </View>
+      {!isLargeText && (
+        <View style={styles.decoration}>
+          <ScentLines size={DECORATION_SIZE} color="white" />
+        </View>
+      )}
       <AppText role="heading" variant="subheading" tone="onPrimary">
         {t('summary.hero.title')}
       </AppText>
