@@ -15,3 +15,8 @@ export function formatMoney(amount, currency, language) {
   // Without the mark, right-to-left text displays "US$" as "$US".
   return text.replace(LATIN_CURRENCY_SYMBOL, symbol => `${symbol}${LEFT_TO_RIGHT_MARK}`);
 }
+
+export function countCurrencyDecimals(currency) {
+  const numberFormat = new Intl.NumberFormat('en', { style: 'currency', currency });
+  return numberFormat.resolvedOptions().maximumFractionDigits;
+}

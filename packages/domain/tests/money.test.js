@@ -1,4 +1,4 @@
-import { formatMoney } from '../src/money.js';
+import { countCurrencyDecimals, formatMoney } from '../src/money.js';
 
 test.each([
   [20, '20\u00a0€'],
@@ -13,4 +13,12 @@ test.each([
   ['JPY', 'JP¥'],
 ])('ends the %s symbol with a left-to-right mark in Arabic', (currency, symbol) => {
   expect(formatMoney(20, currency, 'ar')).toContain(`${symbol}\u200e`);
+});
+
+test.each([
+  ['JPY', 0],
+  ['EUR', 2],
+  ['KWD', 3],
+])('counts the decimals of %s as %d', (currency, expectedCount) => {
+  expect(countCurrencyDecimals(currency)).toBe(expectedCount);
 });

@@ -4,6 +4,10 @@ export function findCountry(db, code) {
   return db('recruitingCountries').where({ code }).first();
 }
 
+export function lockCountry(trx, code) {
+  return findCountry(trx, code).forNoKeyUpdate();
+}
+
 export function listCountries(db, scope) {
   return db('recruitingCountries').modify(applyCountryScope, scope, 'code').orderBy('code');
 }

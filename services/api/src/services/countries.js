@@ -1,7 +1,9 @@
-import { isSupportedCountry } from '@nosenote/domain';
-import { upsertCountry } from '../db/countries.js';
-import { HttpError } from '../httpError.js';
+import { countCurrencyDecimals, isSupportedCountry } from '@nosenote/domain';
+import { lockCountry, upsertCountry } from '../db/countries.js';
+import { HttpError, ValidationError } from '../httpError.js';
 import { recordAuditEvent } from './audit.js';
+
+const SETTING_NAMES = ['open', 'currency', 'baseAmount', 'bonusAmount'];
 
 export function assertCountryExists(countryCode) {
   if (!isSupportedCountry(countryCode)) {
@@ -17,10 +19,9 @@ function assertCurrencyExists(currency) {
 
 /** The consent statement rounds to the currency's decimals, and must show the amount paid. */
 function assertAmountFitsCurrency(amount, currency) {
-  const numberFormat = new Intl.NumberFormat('en', { style: 'currency', currency });
-  const { maximumFractionDigits } = numberFormat.resolvedOptions();
-  if (Number(amount.toFixed(maximumFractionDigits)) !== amount) {
-    const message = `Amount ${amount} exceeds the ${maximumFractionDigits} decimals of ${currency}`;
+  const decimalCount = countCurrencyDecimals(currency);
+  if (Number(amount.toFixed(decimalCount)) !== amount) {
+    const message = `Amount ${amount} exceeds the ${decimalCount} decimals of ${currency}`;
     throw new HttpError(400, 'invalid_amount', message);
   }
 }
@@ -33,14 +34,25 @@ function assertAwardsArePayable({ baseAmount, bonusAmount }) {
   }
 }
 
-/** Adds or changes a recruiting country. Enrolled participants keep their own amounts. */
-export async function saveCountry({ db, clock }, admin, { code, ...settings }) {
-  assertCountryExists(code);
+function assertSettingsAreValid(settings) {
+  const missingName = SETTING_NAMES.find(name => settings[name] === undefined);
+  if (missingName) throw new ValidationError(`body/${missingName} is required for a new country`);
   assertCurrencyExists(settings.currency);
   assertAmountFitsCurrency(settings.baseAmount, settings.currency);
   assertAmountFitsCurrency(settings.bonusAmount, settings.currency);
   if (settings.open) assertAwardsArePayable(settings);
+}
+
+/**
+ * Adds a recruiting country, or changes those of its settings that `fields` has. Enrolled
+ * participants keep their own amounts.
+ */
+export async function saveCountry({ db, clock }, admin, fields) {
+  assertCountryExists(fields.code);
   return db.transaction(async trx => {
+    const storedCountry = await lockCountry(trx, fields.code);
+    const { code, ...settings } = { ...storedCountry, ...fields };
+    assertSettingsAreValid(settings);
     const auditEvent = { action: 'country_changed', countryCode: code, details: settings };
     await recordAuditEvent({ db: trx, clock }, admin, auditEvent);
     return upsertCountry(trx, { code, ...settings });

@@ -32,8 +32,9 @@ export async function registerCountryRoutes(app) {
     schema: {
       tags,
       summary: 'Add or change a recruiting country (admins only)',
+      description: 'A new country needs every field. An existing one keeps each omitted field.',
       params: defineObject({ code: countryCodeSchema }),
-      body: defineObject(settingsProperties),
+      body: { ...defineObject({}, settingsProperties), minProperties: 1 },
       response: {
         200: countrySchema,
         400: defineError('invalid_country', 'invalid_currency', 'invalid_amount'),

@@ -37,6 +37,44 @@ test('keeps the amounts of an enrolled participant', async () => {
   expect(payout).toMatchObject({ currency: 'EUR', baseAmount: 20, bonusAmount: 10 });
 });
 
+test.each([{ open: false }, { baseAmount: 25 }])(
+  'keeps the settings that %j omits',
+  async changes => {
+    await admin.put('/admin/countries/FR', SETTINGS);
+
+    const result = await admin.put('/admin/countries/FR', changes);
+
+    expect(result.body).toEqual({ code: 'FR', ...SETTINGS, ...changes });
+  }
+);
+
+test('applies both of two concurrent changes', async () => {
+  await Promise.all([
+    admin.put('/admin/countries/DE', { open: false }),
+    admin.put('/admin/countries/DE', { baseAmount: 25 }),
+  ]);
+
+  const result = await admin.get('/admin/countries?countryCode=DE');
+  expect(result.body.countries).toMatchObject([{ open: false, baseAmount: 25 }]);
+});
+
+test('refuses to open a country whose stored amount is 0', async () => {
+  await admin.put('/admin/countries/FR', { ...SETTINGS, open: false, bonusAmount: 0 });
+
+  const result = await admin.put('/admin/countries/FR', { open: true });
+
+  expect(result.body.code).toBe('invalid_amount');
+});
+
+test('names the missing setting of a new country', async () => {
+  const result = await admin.put('/admin/countries/FR', { open: true });
+
+  expect(result.body).toEqual({
+    code: 'validation_failed',
+    message: 'body/currency is required for a new country',
+  });
+});
+
 test.each([
   ['invalid_country', 'UK', {}],
   ['invalid_currency', 'FR', { currency: 'EUO' }],
