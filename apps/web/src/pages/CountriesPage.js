@@ -6,8 +6,8 @@ import { DialogButton } from '../components/common/DialogButton.js';
 import { MessageView } from '../components/common/MessageView.js';
 import { Page } from '../components/common/Page.js';
 import { QueryView } from '../components/common/QueryView.js';
+import { AddCountryDialog } from '../components/countries/AddCountryDialog.js';
 import { CountryActions } from '../components/countries/CountryActions.js';
-import { CountryDialog } from '../components/countries/CountryDialog.js';
 import { useFilteredQuery } from '../hooks/useFilteredQuery.js';
 import { teamApi } from '../services/teamApi.js';
 import { sortCountries } from '../utils/countries.js';
@@ -61,7 +61,7 @@ export function CountriesPage() {
     <DialogButton
       variant="primary"
       icon={IoAdd}
-      renderDialog={onClose => <CountryDialog onClose={onClose} />}
+      renderDialog={onClose => <AddCountryDialog onClose={onClose} />}
     >
       Add country
     </DialogButton>

@@ -1,4 +1,4 @@
-import { normalizeDigits } from '@nosenote/domain';
+import { countCurrencyDecimals, normalizeDigits } from '@nosenote/domain';
 
 const AMOUNT_PATTERN = /^\d+(?:\.(?<decimals>\d+))?$/;
 
@@ -8,9 +8,8 @@ function normalizeAmount(text) {
     .replace(/[,٫]/g, '.');
 }
 
-function countCurrencyDecimals(currency) {
-  const numberFormat = new Intl.NumberFormat('en', { style: 'currency', currency });
-  return numberFormat.resolvedOptions().maximumFractionDigits;
+function parseAmount(text) {
+  return Number(normalizeAmount(text));
 }
 
 /**
@@ -20,6 +19,7 @@ function countCurrencyDecimals(currency) {
 export function validateAmount(text, { currency }) {
   const match = normalizeAmount(text).match(AMOUNT_PATTERN);
   if (!match) return 'Enter a number such as 20 or 12.50, without symbols or thousands separators.';
+  if (parseAmount(text) === 0) return 'Enter an amount above 0.';
   if (!currency) return true;
 
   const { decimals = '' } = match.groups;
@@ -28,6 +28,7 @@ export function validateAmount(text, { currency }) {
   return `${currency} has ${decimalCount || 'no'} decimal places. Leave out thousands separators.`;
 }
 
-export function parseAmount(text) {
-  return Number(normalizeAmount(text));
+/** Converts the validated form fields of a payment to the API's. */
+export function parsePayment({ currency, baseAmount, bonusAmount }) {
+  return { currency, baseAmount: parseAmount(baseAmount), bonusAmount: parseAmount(bonusAmount) };
 }

@@ -29,6 +29,12 @@ export async function submitSignIn(page, { email, password }) {
   await clickButton(page, 'Sign in');
 }
 
+export async function submitNewThread(page, { subject, body }) {
+  await page.getByLabel('Subject').fill(subject);
+  await page.getByLabel('Message').fill(body);
+  await clickButton(page, 'Send message');
+}
+
 export function waitForToast(page, message) {
   return page.getByRole('status').getByText(message).waitFor();
 }
@@ -38,4 +44,9 @@ export async function downloadFile(page, linkName) {
   await page.getByRole('link', { name: linkName }).click();
   const download = await downloadPromise;
   return readFile(await download.path());
+}
+
+/** Changes a resource behind the open page, as another admin would. */
+export function putResource(page, url, data) {
+  return page.request.put(url, { data, failOnStatusCode: true });
 }

@@ -2,7 +2,7 @@ import { teamApi } from '../../services/teamApi.js';
 import { formatCountry, formatMoney } from '../../utils/formatters.js';
 import { ConfirmButton } from '../common/ConfirmButton.js';
 import { DialogButton } from '../common/DialogButton.js';
-import { CountryDialog } from './CountryDialog.js';
+import { EditPaymentDialog } from './EditPaymentDialog.js';
 
 export function CountryActions({ country }) {
   const { code, open, currency, baseAmount, bonusAmount } = country;
@@ -11,7 +11,7 @@ export function CountryActions({ country }) {
     <div className="row-actions">
       <DialogButton
         variant="text"
-        renderDialog={onClose => <CountryDialog country={country} onClose={onClose} />}
+        renderDialog={onClose => <EditPaymentDialog country={country} onClose={onClose} />}
       >
         Edit payment
       </DialogButton>
@@ -19,9 +19,7 @@ export function CountryActions({ country }) {
         label={`${verb} recruitment`}
         title={`${verb} recruitment: ${formatCountry(code)}`}
         successMessage={open ? 'Recruitment closed.' : 'Recruitment opened.'}
-        onConfirm={() =>
-          teamApi.saveCountry(code, { open: !open, currency, baseAmount, bonusAmount })
-        }
+        onConfirm={() => teamApi.saveCountry(code, { open: !open })}
       >
         {open
           ? 'Nobody new can sign up there. Current participants carry on, and can still sign in.'
