@@ -1,5 +1,6 @@
 import { MIN_PASSWORD_LENGTH } from '@nosenote/domain';
 import { useForm } from 'react-hook-form';
+import { ALL_COUNTRIES, useCountryFilter } from '../../context/CountryFilterContext.js';
 import { useToastMutation } from '../../hooks/useToastMutation.js';
 import { teamApi } from '../../services/teamApi.js';
 import { ROLE_LABELS } from '../../utils/labels.js';
@@ -15,28 +16,34 @@ const ROLE_HINTS = {
   admin: 'Sees every country and the audit log, and manages countries and the team.',
 };
 
-function saveMember({ id, email, password, role, countryCodes }) {
-  const fields = { email, role, countryCodes: role === 'admin' ? [] : countryCodes };
-  return id
-    ? teamApi.updateTeamMember(id, fields)
-    : teamApi.createTeamMember({ ...fields, password });
+/** An edit omits the unchanged fields, which another admin may have changed meanwhile. */
+function saveMember({ id, ...fields }, dirtyFields) {
+  if (!id) return teamApi.createTeamMember(fields);
+  const changedEntries = Object.entries(fields).filter(([name]) => dirtyFields[name]);
+  return teamApi.updateTeamMember(id, Object.fromEntries(changedEntries));
 }
 
 /** Edits `member`, or adds a member if it is omitted. */
 export function MemberDialog({ member, onClose }) {
+  const { selectCountry } = useCountryFilter();
   const form = useForm({ defaultValues: member ?? NEW_MEMBER });
+  const { dirtyFields, isDirty } = form.formState;
   const role = form.watch('role');
   const mutation = useToastMutation({
-    mutationFn: saveMember,
+    mutationFn: fields => saveMember(fields, dirtyFields),
     successMessage: 'Member saved.',
-    onSuccess: onClose,
+    onSuccess() {
+      // A country filter could hide the new row.
+      if (!member) selectCountry(ALL_COUNTRIES);
+      onClose();
+    },
   });
 
   return (
     <FormDialog
       title={member ? 'Edit member' : 'Add a member'}
       submitLabel="Save"
-      isDirty={form.formState.isDirty}
+      isDirty={isDirty}
       mutation={mutation}
       onSubmit={form.handleSubmit(fields => mutation.mutate(fields))}
       onClose={onClose}
