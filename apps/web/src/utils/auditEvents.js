@@ -40,12 +40,17 @@ const AUDIT_ACTIONS = {
   password_reset: { label: 'Reset a password', listDetails: ({ email }) => [email] },
 };
 
+/** A page loaded before a server upgrade can receive an action that it has no label for. */
+function getAuditAction(action) {
+  return AUDIT_ACTIONS[action] ?? { label: action, listDetails: () => [] };
+}
+
 export function formatAuditAction({ action }) {
-  return AUDIT_ACTIONS[action].label;
+  return getAuditAction(action).label;
 }
 
 export function formatAuditDetails({ action, countryCode, details }) {
-  const parts = AUDIT_ACTIONS[action].listDetails(details);
+  const parts = getAuditAction(action).listDetails(details);
   if (countryCode) parts.unshift(formatCountry(countryCode));
   return parts.join(' · ') || MISSING_VALUE;
 }
