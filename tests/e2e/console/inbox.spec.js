@@ -3,6 +3,7 @@ import {
   getCard,
   getPageHeading,
   openNavigationLink,
+  submitNewThread,
   waitForToast,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
@@ -41,9 +42,7 @@ test('starts a thread from the participant page', async ({ page, study }) => {
   await page.goto(`participants/${participant.id}`);
 
   await clickButton(page, 'Write to participant');
-  await page.getByLabel('Subject').fill('Notifications');
-  await page.getByLabel('Message').fill('Please turn them on.');
-  await clickButton(page, 'Send message');
+  await submitNewThread(page, { subject: 'Notifications', body: 'Please turn them on.' });
 
   await expect(getPageHeading(page)).toHaveText('Notifications');
   await expect(getMessages(page)).toHaveText([/Please turn them on\./]);

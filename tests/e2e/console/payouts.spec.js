@@ -1,4 +1,12 @@
-import { clickButton, downloadFile, getCard, getRows, waitForToast } from './support/actions.js';
+import {
+  clickButton,
+  downloadFile,
+  getCard,
+  getPageHeading,
+  getRows,
+  submitNewThread,
+  waitForToast,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { createParticipant, createParticipants } from './support/studyData.js';
 
@@ -44,6 +52,36 @@ test('leaves the bonus owed when a card pays only the base', async ({ page, stud
   await expect(page.getByRole('cell', { name: /^Bonus USD\s10\.00$/ })).toBeVisible();
 });
 
+test.describe('a participant who has earned the base without an email address', () => {
+  const CARD_TITLE = 'Waiting for an email address';
+
+  test('is listed apart from those who can be paid', async ({ page, study }) => {
+    const [participant] = await createParticipants(study, [
+      { responseCount: 20, payoutEmail: null },
+      { responseCount: 20, payoutEmail: 'ada@example.org' },
+    ]);
+
+    await page.goto('payouts');
+
+    await expect(getCard(page, CARD_TITLE).getByRole('link')).toHaveText([participant.shortId]);
+  });
+
+  test('can be sent a message after a deletion request', async ({ page, study }) => {
+    await createParticipant(study, {
+      responseCount: 20,
+      payoutEmail: null,
+      isWithdrawn: true,
+      deletionRequestedAt: new Date(),
+    });
+    await page.goto('payouts');
+
+    await clickButton(getCard(page, CARD_TITLE), 'Write to participant');
+    await submitNewThread(page, { subject: 'Your gift card', body: 'Please add an address.' });
+
+    await expect(getPageHeading(page)).toHaveText('Your gift card');
+  });
+});
+
 test.describe('a participant who is owed the base', () => {
   let participant;
 
@@ -74,7 +112,7 @@ test.describe('a participant who is owed the base', () => {
 
     await submitGiftCardCode(page, 'SECOND-CODE-1');
 
-    await expect(page.getByText('Nobody is waiting')).toBeVisible();
+    await expect(page.getByText('Nobody to pay')).toBeVisible();
     await expect(page.getByRole('alert')).toContainText('no longer owed');
   });
 

@@ -2,10 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { IoCreateOutline } from 'react-icons/io5';
 import { useParams } from 'react-router-dom';
 import { Card } from '../components/common/Card.js';
-import { DialogButton } from '../components/common/DialogButton.js';
 import { Page } from '../components/common/Page.js';
 import { QueryView } from '../components/common/QueryView.js';
-import { NewThreadDialog } from '../components/inbox/NewThreadDialog.js';
+import { NewThreadButton } from '../components/inbox/NewThreadButton.js';
 import { ThreadList } from '../components/inbox/ThreadList.js';
 import { DeviceReportCard } from '../components/participants/DeviceReportCard.js';
 import { EnrolmentCard } from '../components/participants/EnrolmentCard.js';
@@ -23,15 +22,12 @@ export function ParticipantPage() {
   });
 
   const newThreadButton = query.data && (
-    <DialogButton
+    <NewThreadButton
       variant="primary"
       icon={IoCreateOutline}
-      renderDialog={onClose => (
-        <NewThreadDialog participant={query.data.participant} onClose={onClose} />
-      )}
-    >
-      Write to participant
-    </DialogButton>
+      participantId={participantId}
+      language={query.data.participant.language}
+    />
   );
 
   return (

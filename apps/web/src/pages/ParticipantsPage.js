@@ -6,7 +6,7 @@ import { DataTable } from '../components/common/DataTable.js';
 import { MessageView } from '../components/common/MessageView.js';
 import { Page } from '../components/common/Page.js';
 import { PagedList } from '../components/common/PagedList.js';
-import { COUNTRY_COLUMN } from '../components/common/sharedColumns.js';
+import { COUNTRY_COLUMN, LANGUAGE_COLUMN } from '../components/common/sharedColumns.js';
 import {
   ID_COLUMN,
   LAST_RESPONSE_COLUMN,
@@ -16,13 +16,12 @@ import { ParticipantSearchForm } from '../components/participants/ParticipantSea
 import { PayoutBadge } from '../components/participants/PayoutBadge.js';
 import { usePagedList } from '../hooks/usePagedList.js';
 import { teamApi } from '../services/teamApi.js';
-import { formatLanguage } from '../utils/formatters.js';
 import { STATUS_BADGES } from '../utils/labels.js';
 
 const COLUMNS = [
   ID_COLUMN,
   COUNTRY_COLUMN,
-  { header: 'Language', renderCell: ({ language }) => formatLanguage(language) },
+  LANGUAGE_COLUMN,
   { header: 'Status', renderCell: ({ status }) => <Badge {...STATUS_BADGES[status]} /> },
   PROGRESS_COLUMN,
   LAST_RESPONSE_COLUMN,

@@ -1,4 +1,5 @@
 import { Page } from '../components/common/Page.js';
+import { MissingEmailCard } from '../components/payouts/MissingEmailCard.js';
 import { OwedPayoutsCard } from '../components/payouts/OwedPayoutsCard.js';
 import { PayoutTotalsCard } from '../components/payouts/PayoutTotalsCard.js';
 import { SentGiftCardsCard } from '../components/payouts/SentGiftCardsCard.js';
@@ -11,6 +12,7 @@ export function PayoutsPage() {
     >
       <PayoutTotalsCard />
       <OwedPayoutsCard />
+      <MissingEmailCard />
       <SentGiftCardsCard />
     </Page>
   );

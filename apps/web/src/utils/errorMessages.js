@@ -20,7 +20,7 @@ export const ERROR_MESSAGES = {
   last_admin: 'The study needs an active admin. Make someone else an admin first.',
   thread_changed: 'A new message has arrived. Read it first.',
   award_not_owed:
-    'This payment is no longer owed: a colleague has dealt with it, or the participant has donated it. Nothing was sent.',
+    'This payment is no longer owed: it already has a card, or the participant has donated it. Their page shows which.',
   gift_card_code_used: 'This code was already used for another gift card. Enter a new one.',
   payout_email_missing: 'The participant has no email address to send the card to.',
   mail_gateway_failed:

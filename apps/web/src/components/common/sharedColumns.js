@@ -1,4 +1,4 @@
-import { formatCountry } from '../../utils/formatters.js';
+import { formatCountry, formatLanguage } from '../../utils/formatters.js';
 import { ParticipantLink } from './ParticipantLink.js';
 
 export const PARTICIPANT_COLUMN = {
@@ -11,4 +11,9 @@ export const PARTICIPANT_COLUMN = {
 export const COUNTRY_COLUMN = {
   header: 'Country',
   renderCell: ({ countryCode }) => formatCountry(countryCode),
+};
+
+export const LANGUAGE_COLUMN = {
+  header: 'Language',
+  renderCell: ({ language }) => formatLanguage(language),
 };

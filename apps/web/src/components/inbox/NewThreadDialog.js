@@ -10,18 +10,18 @@ import { Field } from '../common/Field.js';
 import { FormDialog } from '../common/FormDialog.js';
 import { MessageField } from './MessageField.js';
 
-export function NewThreadDialog({ participant, onClose }) {
+export function NewThreadDialog({ participantId, language, onClose }) {
   const navigate = useNavigate();
   const form = useForm({ defaultValues: { subject: '', body: '' } });
   const mutation = useToastMutation({
-    mutationFn: thread => teamApi.createThread(participant.id, thread),
+    mutationFn: thread => teamApi.createThread(participantId, thread),
     successMessage: 'Message sent.',
     onSuccess: thread => navigate(`/inbox/${thread.id}`),
   });
 
   return (
     <FormDialog
-      title={`Write to participant ${formatShortId(participant.id)}`}
+      title={`Write to participant ${formatShortId(participantId)}`}
       submitLabel="Send message"
       isDirty={form.formState.isDirty}
       mutation={mutation}
@@ -35,7 +35,7 @@ export function NewThreadDialog({ participant, onClose }) {
         error={form.formState.errors.subject}
         {...form.register('subject', buildTextRules('Enter a subject.', MAX_SUBJECT_LENGTH))}
       />
-      <MessageField form={form} language={participant.language} label="Message" />
+      <MessageField form={form} language={language} label="Message" />
     </FormDialog>
   );
 }

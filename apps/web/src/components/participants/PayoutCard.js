@@ -1,3 +1,4 @@
+import { Link } from 'react-router-dom';
 import { formatMoney } from '../../utils/formatters.js';
 import { Card } from '../common/Card.js';
 import { DataTable } from '../common/DataTable.js';
@@ -18,8 +19,11 @@ export function PayoutCard({ participant, giftCards }) {
     Choice: participant.paymentChoice === 'donate' ? 'Donation' : 'Gift card',
     'Email address': payoutEmail,
   };
+  const payoutsLink = payout.state === 'owed' && (
+    <Link to="/payouts">Send the card from Payouts</Link>
+  );
   return (
-    <Card title="Payout" action={<PayoutBadge payout={payout} />}>
+    <Card title="Payout" description={payoutsLink} action={<PayoutBadge payout={payout} />}>
       <DetailList details={details} />
       {giftCards.length > 0 && (
         <DataTable

@@ -40,7 +40,7 @@ const COLUMNS = [
 ];
 
 const EMPTY_VIEW = (
-  <MessageView icon={IoCheckmark} title="Nobody is waiting">
+  <MessageView icon={IoCheckmark} title="Nobody to pay">
     Participants appear here once they have earned a payment and given an email address.
   </MessageView>
 );

@@ -19,7 +19,7 @@ export const GIFT_CARD_COLUMN = {
 export const SENT_AT_COLUMN = {
   header: 'Sent',
   renderCell: ({ sentAt }) =>
-    sentAt ? formatDateTime(sentAt) : <Badge label="Not sent: see Payouts" tone="error" />,
+    sentAt ? formatDateTime(sentAt) : <Badge label="Email not sent" tone="error" />,
 };
 
 export const RESEND_COLUMN = {
