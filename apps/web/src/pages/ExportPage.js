@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Link } from 'react-router-dom';
 import { Card } from '../components/common/Card.js';
 import { Checkbox } from '../components/common/Checkbox.js';
 import { DataTable } from '../components/common/DataTable.js';
@@ -70,6 +71,12 @@ export function ExportPage() {
               Download ZIP
             </DownloadLink>
           </div>
+          {includePhotos && (
+            <p className="secondary-text">
+              Unreviewed photos are included and may show people, so{' '}
+              <Link to="/photos">review the photos</Link> first.
+            </p>
+          )}
         </Card>
         <Card
           title="What is inside"

@@ -23,11 +23,13 @@ export function findResponsePhoto(db, scope, photoKey) {
     .first('photos.*', 'participants.countryCode');
 }
 
+/** Unreviewed photos are oldest first, so a new one never appears above those already inspected. */
 export function fetchReviewPage(db, scope, { isReviewed, cursor, limit }) {
   const query = selectResponsePhotos(db, scope)
     .where('photos.reviewedAt', isReviewed ? 'is not' : 'is', null)
     .select('photos.*', 'participants.countryCode');
-  return fetchPage(query, { sortColumns: ['photos.createdAt', 'photos.photoKey'], cursor, limit });
+  const sortColumns = ['photos.createdAt', 'photos.photoKey'];
+  return fetchPage(query, { sortColumns, direction: isReviewed ? 'desc' : 'asc', cursor, limit });
 }
 
 export async function countUnreviewedPhotos(db, scope) {

@@ -32,7 +32,7 @@ export async function registerPhotoReviewRoutes(app) {
   app.get('/admin/photos', {
     schema: {
       tags,
-      summary: 'List the photos of responses, newest first',
+      summary: 'List the photos of responses: unreviewed oldest first, reviewed newest first',
       querystring: definePageQuery({ isReviewed: { ...booleanSchema, default: false } }),
       response: { 200: definePage('photos', photoSchema) },
     },
