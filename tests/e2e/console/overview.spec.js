@@ -1,4 +1,4 @@
-import { clickButton, getCard } from './support/actions.js';
+import { clickButton, getCard, getPageHeading } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { createParticipant, createParticipants } from './support/studyData.js';
 
@@ -6,6 +6,15 @@ test('shows an empty state for each chart of a new study', async ({ page }) => {
   await page.goto('');
 
   await expect(page.getByText('No data yet')).toHaveCount(4);
+});
+
+test('leads the admin of a study without countries to the Countries page', async ({ page, db }) => {
+  await db('recruitingCountries').delete();
+  await page.goto('');
+
+  await page.getByRole('link', { name: 'open recruitment in a country' }).click();
+
+  await expect(getPageHeading(page)).toHaveText('Countries');
 });
 
 test('draws the four charts', async ({ page, study }) => {

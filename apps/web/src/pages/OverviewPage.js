@@ -2,6 +2,7 @@ import { Page } from '../components/common/Page.js';
 import { QueryView } from '../components/common/QueryView.js';
 import { OverviewCharts } from '../components/overview/OverviewCharts.js';
 import { ParticipantAlerts } from '../components/overview/ParticipantAlerts.js';
+import { RecruitmentNotice } from '../components/overview/RecruitmentNotice.js';
 import { SummaryTiles } from '../components/overview/SummaryTiles.js';
 import { useFilteredQuery } from '../hooks/useFilteredQuery.js';
 import { teamApi } from '../services/teamApi.js';
@@ -13,6 +14,7 @@ export function OverviewPage() {
       <QueryView query={query}>
         {overview => (
           <>
+            {overview.participantCounts.length === 0 && <RecruitmentNotice />}
             <SummaryTiles overview={overview} />
             <OverviewCharts overview={overview} />
             <ParticipantAlerts />

@@ -17,6 +17,13 @@
   overflow-y: auto;
 }
 
+/* An active country filter stands out, because it hides rows on every page. */
+.sidebar select:has(option:checked:not([value=''])) {
+  border-color: var(--color-accent);
+  box-shadow: 0 0 0 3px var(--color-primary);
+  font-weight: 700;
+}
+
 .navigation {
   display: flex;
   flex: 1;
