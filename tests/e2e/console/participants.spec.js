@@ -61,6 +61,12 @@ test.describe('the participant page', () => {
     await expect(cells).toHaveText(['–', /Missed/, /Missed/, /Answered \d\d:\d\d/]);
   });
 
+  test('reports a truncated id in the URL as not found', async ({ page }) => {
+    await page.goto('participants/60374773');
+
+    await expect(page.getByRole('alert')).toContainText('This cannot be found');
+  });
+
   test('masks the phone number', async ({ page, study }) => {
     await openParticipant(page, study, { phoneE164: '+12025550178' });
 

@@ -1,10 +1,6 @@
-import { IoAlertCircle, IoCheckmarkCircle, IoInformationCircle } from 'react-icons/io5';
+import { IoAlertCircle, IoInformationCircle } from 'react-icons/io5';
 
-const TONE_ICONS = {
-  accent: IoInformationCircle,
-  success: IoCheckmarkCircle,
-  error: IoAlertCircle,
-};
+const TONE_ICONS = { accent: IoInformationCircle, error: IoAlertCircle };
 
 export function Notice({ tone = 'accent', action, children }) {
   const Icon = TONE_ICONS[tone];
