@@ -3,6 +3,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 const ASSET_DIRECTORY = path.join(import.meta.dirname, '../assets');
+const CONSOLE_ASSET_DIRECTORY = path.join(import.meta.dirname, '../../web/src/assets');
 
 // Android's launcher masks keep only a centred circle of 61% of an adaptive icon's width.
 const ICONS = [
@@ -11,6 +12,13 @@ const ICONS = [
   { fileName: 'adaptive-icon.png', size: 1024, markPercent: 50 },
   { fileName: 'monochrome-icon.png', size: 1024, markPercent: 50, isMonochrome: true },
   { fileName: 'notification-icon.png', size: 96, markPercent: 100, isMonochrome: true },
+  {
+    directory: CONSOLE_ASSET_DIRECTORY,
+    fileName: 'logo.png',
+    size: 160,
+    markPercent: 72,
+    tileRadius: 24,
+  },
 ];
 
 function buildIconSvg(markSvg, { size, markPercent, tileRadius, isMonochrome }) {
@@ -30,7 +38,7 @@ function buildIconSvg(markSvg, { size, markPercent, tileRadius, isMonochrome }) 
 }
 
 const markSvg = await readFile(path.join(ASSET_DIRECTORY, 'mark.svg'), 'utf8');
-for (const icon of ICONS) {
+for (const { directory = ASSET_DIRECTORY, fileName, ...icon } of ICONS) {
   const iconSvg = Buffer.from(buildIconSvg(markSvg, icon));
-  await sharp(iconSvg).toFile(path.join(ASSET_DIRECTORY, icon.fileName));
+  await sharp(iconSvg).toFile(path.join(directory, fileName));
 }
