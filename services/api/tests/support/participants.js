@@ -26,7 +26,7 @@ export async function requestSignInCode(api, { phoneE164, countryCode = 'DE', ..
 
 /**
  * Signs in and returns the participant with its tokens and `get`, `post`, `put` and `delete`.
- * These refresh the access token first, so they work at any later clock time.
+ * These refresh the access token after the clock has moved, so they work at any later time.
  */
 export async function signInParticipant(api, options = {}) {
   const {
@@ -41,10 +41,15 @@ export async function signInParticipant(api, options = {}) {
     .send({ phoneE164, code, deviceId, confirmMove })
     .expect(200);
   const { participant, accessToken, refreshToken } = body;
+  let latestToken = { accessToken, issuedAtMs: api.clock.getNow().getTime() };
 
   async function getAccessToken() {
-    const result = await api.http.post('/auth/refresh').send({ refreshToken }).expect(200);
-    return result.body.accessToken;
+    const nowMs = api.clock.getNow().getTime();
+    if (latestToken.issuedAtMs !== nowMs) {
+      const result = await api.http.post('/auth/refresh').send({ refreshToken }).expect(200);
+      latestToken = { accessToken: result.body.accessToken, issuedAtMs: nowMs };
+    }
+    return latestToken.accessToken;
   }
 
   async function sendRequest(method, url, requestBody) {
