@@ -2,7 +2,7 @@ import { OPEN_WINDOW_MINUTES, PROMPTS_PER_DAY } from '@nosenote/domain';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { IconListItem } from '../settings/IconListItem';
+import { IconListItem } from '../common/IconListItem';
 
 export function FirstDayCard() {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { spacing } from '../../../styles/layout';
 import { useDraftField } from '../../hooks/useDraftField';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { LabelledScale } from './LabelledScale';
+import { LabelledScale } from '../common/LabelledScale';
 import { RatingSlider } from './RatingSlider';
 
 export function RatingCard({ scale }) {

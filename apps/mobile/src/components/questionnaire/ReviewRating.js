@@ -5,7 +5,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRatingText } from '../../hooks/useRatingText';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
-import { LabelledScale } from './LabelledScale';
+import { LabelledScale } from '../common/LabelledScale';
 
 const MARKER_SIZE = 14;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { IconListItem } from './IconListItem';
+import { IconListItem } from '../common/IconListItem';
 
 export function DeletionDetails() {
   const { t } = useTranslation();

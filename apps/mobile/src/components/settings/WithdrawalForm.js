@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../styles/layout';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { IconListItem } from '../common/IconListItem';
 import { OptionRow } from '../common/OptionRow';
 import { Screen } from '../common/Screen';
 import { DeletionDetails } from './DeletionDetails';
-import { IconListItem } from './IconListItem';
 import { UnclaimedAwardNotice } from './UnclaimedAwardNotice';
 import { WithdrawalButton } from './WithdrawalButton';
 

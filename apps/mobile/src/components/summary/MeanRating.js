@@ -4,7 +4,7 @@ import { OUTLINE_WIDTH, radii, spacing } from '../../../styles/layout';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { formatMeanRating } from '../../utils/ratingScore';
-import { LabelledScale } from '../questionnaire/LabelledScale';
+import { LabelledScale } from '../common/LabelledScale';
 import { LabelledValue } from './LabelledValue';
 
 const MARKER_SIZE = 22;

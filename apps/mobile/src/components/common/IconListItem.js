@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../styles/layout';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 export function IconListItem({ icon, text }) {
   const { colors } = useTheme();
