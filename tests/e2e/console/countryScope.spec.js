@@ -46,11 +46,11 @@ test.describe('a researcher for Germany and the United Kingdom', () => {
     ]);
   });
 
-  test('cannot open an admin page by its URL', async ({ page }) => {
-    for (const path of ['countries', 'team', 'audit-log']) {
+  for (const path of ['countries', 'team', 'audit-log']) {
+    test(`cannot open /${path} by its URL`, async ({ page }) => {
       await page.goto(path);
 
-      await expect(getPageHeading(page), `/${path}`).toHaveText('Page not available');
-    }
-  });
+      await expect(getPageHeading(page)).toHaveText('Page not available');
+    });
+  }
 });

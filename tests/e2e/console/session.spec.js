@@ -33,6 +33,20 @@ test.describe('signed out', () => {
 
     await expect(page.getByRole('alert')).toHaveText('The email address or password is wrong.');
   });
+
+  test('states the waiting time after five wrong passwords', async ({ page }) => {
+    const data = { email: ADMIN.email, password: 'wrong password' };
+    for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) {
+      await page.request.post('/admin/sign-in', { data });
+    }
+    await page.goto('');
+
+    await submitSignIn(page, ADMIN);
+
+    await expect(page.getByRole('alert')).toHaveText(
+      /Too many attempts\. Try again in \d+ minutes/
+    );
+  });
 });
 
 test.describe('a session that expires during a reply', () => {

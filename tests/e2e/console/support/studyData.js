@@ -1,6 +1,5 @@
 import { seedParticipants } from '@nosenote/api/dev/seed/participants.js';
 import { insertThread } from '@nosenote/api/tests/support/threads.js';
-import { createPhoneNumber } from '../../support/previewDriver.js';
 
 const DEVICE_REPORT = {
   platform: 'android',
@@ -8,6 +7,8 @@ const DEVICE_REPORT = {
   exactAlarmsAllowed: true,
   clockOffsetSeconds: 0,
 };
+
+let lastSubscriberNumber = 2_000_000;
 
 function buildProfile({
   responseCount = 0,
@@ -17,6 +18,7 @@ function buildProfile({
   deviceReport,
   ...fields
 }) {
+  lastSubscriberNumber += 1;
   return {
     responseCount,
     missedCount,
@@ -24,7 +26,7 @@ function buildProfile({
     isWithdrawn,
     deviceReport: { ...DEVICE_REPORT, ...deviceReport },
     fields: {
-      phoneE164: createPhoneNumber(),
+      phoneE164: `+1415${lastSubscriberNumber}`,
       countryCode: 'US',
       language: 'en',
       timeZone: 'UTC',
@@ -61,5 +63,7 @@ export async function createThread(study, participant, { body = 'Hello', ...fiel
 /** Replaces the random answers of every response with a rated smell. */
 export function setSmellDescription(study, description) {
   const ratings = { pleasantness: 0, intensity: 0.5, familiarity: 1 };
-  return study.db('responses').update({ smelledSomething: true, description, ...ratings });
+  return study
+    .db('responses')
+    .update({ smelledSomething: true, description, categories: ['drink'], ...ratings });
 }
