@@ -15,6 +15,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'app', testDir: 'e2e/app', use: { viewport: { width: 390, height: 844 } } },
-    { name: 'console', testDir: 'e2e/console', use: { viewport: { width: 1280, height: 800 } } },
+    {
+      name: 'console',
+      testDir: 'e2e/console',
+      fullyParallel: true,
+      // A new context costs more than a test. Playwright clears cookies and routes between tests.
+      use: { viewport: { width: 1280, height: 800 }, reuseContext: true },
+    },
   ],
 });

@@ -4,6 +4,7 @@ import { clickButton, getPageHeading, openNavigationLink } from './support/actio
 import { expect, test } from './support/fixtures.js';
 import { createParticipant, createThread, setSmellDescription } from './support/studyData.js';
 
+const COLOR_RULE_IDS = ['color-contrast', 'link-in-text-block'];
 const PAGE_PATHS = [
   '',
   'participants',
@@ -27,7 +28,7 @@ const DIALOGS = [
   { path: 'team', buttonName: 'Add member' },
 ];
 
-/** Creates a participant who appears in every list, and returns the parameters of PAGE_PATHS. */
+/** Gives every list a row, and returns the parameters of PAGE_PATHS. */
 async function seedPages(study) {
   const participant = await createParticipant(study, {
     responseCount: 2,
@@ -35,6 +36,7 @@ async function seedPages(study) {
     idleDayCount: 3,
     deviceReport: { exactAlarmsAllowed: false },
   });
+  await createParticipant(study, { payoutEmail: null });
   await study.db('participants').update({ completedCount: BASE_AWARD_RESPONSE_COUNT });
   await setSmellDescription(study, 'Fresh coffee');
   const threadId = await createThread(study, participant, { subject: 'W'.repeat(120) });
@@ -48,21 +50,17 @@ async function openLoadedPage(page, path, parameters) {
   await expect(page.getByRole('alert')).toHaveCount(0);
 }
 
-/** Runs axe in the light and the dark color scheme. */
+/** Runs every rule of axe in the light color scheme, and its color rules in the dark one. */
 async function listViolations(page) {
-  const descriptions = [];
-  for (const colorScheme of ['light', 'dark']) {
-    await page.emulateMedia({ colorScheme });
-    // The console has no frames, and the legacy mode saves opening a second page for each run.
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-    descriptions.push(
-      ...violations.map(({ id, nodes }) => `${colorScheme}, ${id}: ${nodes[0].html}`)
-    );
-  }
-  return descriptions;
+  // The console has no frames, and the legacy mode saves opening a second page for each run.
+  const axe = new AxeBuilder({ page }).setLegacyMode();
+  await page.emulateMedia({ colorScheme: 'light' });
+  const lightResults = await axe.analyze();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  const darkResults = await axe.withRules(COLOR_RULE_IDS).analyze();
+  const violations = [...lightResults.violations, ...darkResults.violations];
+  return violations.map(({ nodes: [node] }) => `${node.html}: ${node.failureSummary}`);
 }
-
-test.describe.configure({ mode: 'parallel' });
 
 for (const path of PAGE_PATHS) {
   test(`/${path} has no axe violation`, async ({ page, study }) => {
@@ -82,6 +80,15 @@ for (const { path, buttonName } of DIALOGS) {
     expect(await listViolations(page)).toEqual([]);
   });
 }
+
+test('the overview of a study without countries has no axe violation', async ({ page, db }) => {
+  await db('recruitingCountries').delete();
+
+  await page.goto('');
+  await page.getByText('Nobody can sign up').waitFor();
+
+  expect(await listViolations(page)).toEqual([]);
+});
 
 test('the sign-in form with field errors has no axe violation', async ({ page, context }) => {
   await context.clearCookies();

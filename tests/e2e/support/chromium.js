@@ -20,6 +20,8 @@ export const CHROMIUM_LAUNCH_OPTIONS = {
     '--disable-component-update',
     '--disable-gpu',
     '--disable-quic',
+    // Lets a page keep its renderer process across navigations.
+    '--disable-site-isolation-trials',
     '--disable-sync',
     '--no-first-run',
     '--use-fake-device-for-media-stream',

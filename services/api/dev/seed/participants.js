@@ -3,10 +3,17 @@ import { TARGET_RESPONSE_COUNT } from '@nosenote/domain';
 import { subMinutes } from 'date-fns/subMinutes';
 import { enrolParticipant } from '../../src/services/recruitment.js';
 import { computeKeyedHash } from '../../src/services/tokens.js';
-import { renderScenePhoto, SCENES } from './scenes.js';
+import { renderScenePhoto } from './scenes.js';
 import { buildStudyHistory } from './studyHistory.js';
 
 const WAKING_HOURS = { wakeStart: '08:00', wakeEnd: '23:00' };
+
+const jpegPromiseByScene = new Map();
+
+function getScenePhoto(scene) {
+  if (!jpegPromiseByScene.has(scene)) jpegPromiseByScene.set(scene, renderScenePhoto(scene));
+  return jpegPromiseByScene.get(scene);
+}
 
 function getStatusFields({ responseCount, isWithdrawn }, lastResponseAt) {
   if (isWithdrawn) return { status: 'withdrawn', withdrawnAt: lastResponseAt };
@@ -14,7 +21,7 @@ function getStatusFields({ responseCount, isWithdrawn }, lastResponseAt) {
   return { status: 'completed', completedAt: lastResponseAt };
 }
 
-async function seedParticipant({ config, db, clock, photoStorage }, profile, jpegByScene) {
+async function seedParticipant({ config, db, clock, photoStorage }, profile) {
   const now = clock.getNow();
   const fields = { id: randomUUID(), ...WAKING_HOURS, ...profile.fields };
   const { prompts, answers } = buildStudyHistory(
@@ -53,8 +60,8 @@ async function seedParticipant({ config, db, clock, photoStorage }, profile, jpe
     reportedAt: lastResponseAt ?? now,
   });
   await Promise.all(
-    answers.map(({ response, scene }) =>
-      photoStorage.savePhoto(response.photoKey, jpegByScene.get(scene))
+    answers.map(async ({ response, scene }) =>
+      photoStorage.savePhoto(response.photoKey, await getScenePhoto(scene))
     )
   );
   return participant;
@@ -62,13 +69,9 @@ async function seedParticipant({ config, db, clock, photoStorage }, profile, jpe
 
 /** Creates a participant with prompts, responses and photos for each of `profiles`. */
 export async function seedParticipants(context, profiles) {
-  const jpegByScene = new Map();
-  for (const scene of SCENES) {
-    jpegByScene.set(scene, await renderScenePhoto(scene));
-  }
   const participants = [];
   for (const profile of profiles) {
-    participants.push(await seedParticipant(context, profile, jpegByScene));
+    participants.push(await seedParticipant(context, profile));
   }
   return participants;
 }
