@@ -39,7 +39,7 @@ export function PromptStatusDot({ prompt }) {
 }
 
 const styles = StyleSheet.create({
-  column: { alignItems: 'center', gap: spacing.xs, minWidth: '25%' },
+  column: { alignItems: 'center', gap: spacing.xs, minWidth: '25%', paddingHorizontal: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, width: '100%' },
   dot: {
     alignItems: 'center',
