@@ -12,6 +12,6 @@ const device = createDevice(getApiUrl());
 const services = createServices(device);
 
 // The system can launch the app for the background task alone, without mounting a component.
-device.backgroundTask.register(services.runBackgroundSync);
+device.backgroundTask.registerHandler(services.runBackgroundSync);
 
 registerRootComponent(() => <App services={services} />);

@@ -17,10 +17,6 @@ const VARIANTS = {
 const SYSTEM_FONT_LANGUAGES = ['ar', 'hi', 'ja', 'ko', 'zh'];
 
 const MAX_RENDERED_FONT_SIZE = 48;
-// In a window narrower than this many body font sizes, common words no longer fit a line.
-const MIN_WINDOW_WIDTH_EM = 8.5;
-// WCAG requires this scale, so the window's width never lowers it.
-const GUARANTEED_FONT_SCALE = 2;
 
 /**
  * Returns the `fontSize` for the system to multiply by `fontScale`. Sizes above the body size grow
@@ -35,16 +31,11 @@ export function getFontStyle({
   variant,
   language,
   fontScale,
-  windowWidth,
   maxFontScale = Infinity,
   isBold = VARIANTS[variant].isBold,
 }) {
   const { size, lineHeightRatio } = VARIANTS[variant];
-  const maxWindowFontScale = Math.max(
-    windowWidth / (MIN_WINDOW_WIDTH_EM * VARIANTS.body.size),
-    GUARANTEED_FONT_SCALE
-  );
-  const fontSize = getFontSize(size, fontScale, Math.min(maxFontScale, maxWindowFontScale));
+  const fontSize = getFontSize(size, fontScale, maxFontScale);
   if (SYSTEM_FONT_LANGUAGES.includes(language)) {
     return { fontSize, fontWeight: isBold ? '700' : '400' };
   }

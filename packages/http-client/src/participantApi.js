@@ -14,7 +14,7 @@ export function createParticipantApi(clientOptions) {
 
   /** Aborts the session's requests, which reject with `session_changed`. */
   function closeSession() {
-    sessionClient?.close();
+    sessionClient?.abortRequests();
     sessionClient = null;
   }
 

@@ -83,6 +83,6 @@ export function createSessionClient({ clientOptions, accessToken, getRefreshToke
     sendRequest: config => sendUnlessClosed(httpClient, config),
     getAccessToken: () => currentToken,
     refreshAccessToken,
-    close: () => abortController.abort(),
+    abortRequests: () => abortController.abort(),
   };
 }

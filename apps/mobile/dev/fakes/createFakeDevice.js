@@ -71,11 +71,11 @@ export function createFakeDevice({
     secureStorage: createFakeStorage(store, 'secureStorage'),
     network: {
       getIsOnline: () => !getState().isAirplaneMode,
-      subscribe: listener => subscribe(state => !state.isAirplaneMode, listener),
+      subscribeToChanges: listener => subscribe(state => !state.isAirplaneMode, listener),
     },
     appState: {
       getIsActive: () => getState().isAppActive,
-      subscribe: listener => subscribe(state => state.isAppActive, listener),
+      subscribeToChanges: listener => subscribe(state => state.isAppActive, listener),
     },
     notifications: notifications.adapter,
     photoFiles: createFakePhotoFiles(store, encodePhoto),
@@ -83,7 +83,7 @@ export function createFakeDevice({
     cameraPermission: createFakePermission(store, 'cameraPermission'),
     createPushChannel: push.createPushChannel,
     backgroundTask: {
-      async register(handler) {
+      async registerHandler(handler) {
         backgroundTaskHandler = handler;
       },
     },
@@ -92,7 +92,7 @@ export function createFakeDevice({
       openExactAlarmSettings: () => openSettings('exactAlarms'),
       openBatterySettings: () => openSettings('battery'),
     },
-    splashScreen: { hide: () => setState({ isSplashScreenVisible: false }) },
+    splashScreen: { hideSplashScreen: () => setState({ isSplashScreenVisible: false }) },
     components: {
       Pager: FakePager,
       Camera: createFakeCamera(store, samplePhotoUri),

@@ -1,14 +1,14 @@
 export function createEmitter() {
   const listeners = new Set();
   return {
-    subscribe(listener) {
+    addListener(listener) {
       listeners.add(listener);
       return () => {
         listeners.delete(listener);
       };
     },
     /** Calls every listener synchronously and resolves once all of them have settled. */
-    async emit(value) {
+    async notifyListeners(value) {
       await Promise.all([...listeners].map(listener => listener(value)));
     },
     hasListeners: () => listeners.size > 0,

@@ -34,7 +34,7 @@ export function createFakeNotifications(store, clock) {
     }
   }
 
-  async function schedule(notification) {
+  async function scheduleNotification(notification) {
     const { id, triggerAtMs } = notification;
     const { platform, scheduledNotifications } = store.getState();
     if (triggerAtMs === null) {
@@ -54,7 +54,7 @@ export function createFakeNotifications(store, clock) {
   }
 
   function subscribeToTaps(listener) {
-    const unsubscribe = taps.subscribe(listener);
+    const unsubscribe = taps.addListener(listener);
     const { coldStartTapData } = store.getState();
     if (coldStartTapData) {
       store.setState({ coldStartTapData: null });
@@ -67,7 +67,7 @@ export function createFakeNotifications(store, clock) {
   async function emitNotificationTap(data) {
     if (!taps.hasListeners()) store.setState({ coldStartTapData: data });
     store.setState({ isAppActive: true });
-    await taps.emit(data);
+    await taps.notifyListeners(data);
   }
 
   async function tapNotification(id) {
@@ -80,17 +80,16 @@ export function createFakeNotifications(store, clock) {
   return {
     adapter: {
       configureChannels: async channelNames => store.setState({ channelNames }),
-      getPermission: permission.get,
-      requestPermission: permission.request,
+      ...permission,
       async canScheduleExactAlarms() {
         const { platform, exactAlarmsAllowed } = store.getState();
         return platform === 'android' ? exactAlarmsAllowed : null;
       },
-      schedule,
-      cancel: async id => removeScheduled(id),
+      scheduleNotification,
+      cancelNotification: async id => removeScheduled(id),
       listScheduledIds: async () => store.getState().scheduledNotifications.map(({ id }) => id),
       listPresentedIds: async () => store.getState().presentedNotifications.map(({ id }) => id),
-      dismiss: async id => removePresented(id),
+      dismissNotification: async id => removePresented(id),
       subscribeToTaps,
     },
     controls: { deliverDueNotifications, tapNotification, emitNotificationTap },

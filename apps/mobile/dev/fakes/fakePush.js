@@ -12,14 +12,16 @@ export function createFakePush(store) {
       unregister() {
         registeredChannels.delete(emitters);
       },
-      onMessage: emitters.message.subscribe,
-      onReconnect: emitters.reconnect.subscribe,
+      onMessage: emitters.message.addListener,
+      onReconnect: emitters.reconnect.addListener,
     };
   }
 
   async function emitEvent(eventName, value) {
     if (store.getState().isAirplaneMode) return;
-    await Promise.all([...registeredChannels].map(emitters => emitters[eventName].emit(value)));
+    await Promise.all(
+      [...registeredChannels].map(emitters => emitters[eventName].notifyListeners(value))
+    );
   }
 
   return {

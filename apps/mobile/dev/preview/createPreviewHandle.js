@@ -45,7 +45,7 @@ export function createPreviewHandle({ services, devApi }) {
   }
 
   async function reinstallApp() {
-    await services.stop();
+    await services.stopServices();
     controls.setState({ ...DEFAULT_DEVICE_STATE, timeZone: controls.getState().timeZone });
     location.reload();
   }

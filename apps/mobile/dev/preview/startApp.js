@@ -33,7 +33,7 @@ export async function startApp(options) {
   const device = createPreviewDevice(options);
   await copyServerClock(devApi, device);
   const services = createServices(device);
-  await device.backgroundTask.register(services.runBackgroundSync);
+  await device.backgroundTask.registerHandler(services.runBackgroundSync);
 
   simulateNativeLayout(options);
   registerRootComponent(() => <PreviewApp services={services} />);

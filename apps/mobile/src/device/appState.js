@@ -7,7 +7,7 @@ function getIsActive() {
   return FOREGROUND_STATES.includes(AppState.currentState);
 }
 
-function subscribe(listener) {
+function subscribeToChanges(listener) {
   let wasActive = getIsActive();
   const subscription = AppState.addEventListener('change', state => {
     const isActive = FOREGROUND_STATES.includes(state);
@@ -18,4 +18,4 @@ function subscribe(listener) {
   return () => subscription.remove();
 }
 
-export const appState = { getIsActive, subscribe };
+export const appState = { getIsActive, subscribeToChanges };

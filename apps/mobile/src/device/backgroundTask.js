@@ -6,7 +6,7 @@ const TASK_NAME = 'background-sync';
 const MINIMUM_INTERVAL_MINUTES = 15;
 
 export const backgroundTask = {
-  async register(handler) {
+  async registerHandler(handler) {
     defineTask(TASK_NAME, async () => {
       await handler();
       return BackgroundTaskResult.Success;

@@ -25,5 +25,5 @@ export function createNetwork(apiUrl) {
   });
   NetInfo.addEventListener(state => isOnlineStore.setState(state.isInternetReachable ?? null));
 
-  return { getIsOnline: isOnlineStore.getState, subscribe: isOnlineStore.subscribe };
+  return { getIsOnline: isOnlineStore.getState, subscribeToChanges: isOnlineStore.subscribe };
 }

@@ -52,7 +52,7 @@ function buildTrigger(channelId, triggerAtMs) {
   return { channelId, type: Notifications.SchedulableTriggerInputTypes.DATE, date: triggerAtMs };
 }
 
-async function schedule({ id, channel, title, body, data, triggerAtMs }) {
+async function scheduleNotification({ id, channel, title, body, data, triggerAtMs }) {
   const interruptionLevel = channel === PROMPT_CHANNEL_ID ? 'timeSensitive' : 'active';
   await Notifications.scheduleNotificationAsync({
     identifier: id,
@@ -81,11 +81,11 @@ export function createNotifications() {
     getPermission,
     requestPermission,
     canScheduleExactAlarms,
-    schedule,
-    cancel: Notifications.cancelScheduledNotificationAsync,
+    scheduleNotification,
+    cancelNotification: Notifications.cancelScheduledNotificationAsync,
     listScheduledIds,
     listPresentedIds,
-    dismiss: Notifications.dismissNotificationAsync,
+    dismissNotification: Notifications.dismissNotificationAsync,
     subscribeToTaps,
   };
 }

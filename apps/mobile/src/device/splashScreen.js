@@ -1,7 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 
-/** Keeps the native splash screen visible until `hide()` is called. */
+/** Keeps the native splash screen visible until `hideSplashScreen()` is called. */
 export function createSplashScreen() {
   SplashScreen.preventAutoHideAsync();
-  return { hide: SplashScreen.hide };
+  return { hideSplashScreen: SplashScreen.hide };
 }

@@ -11,13 +11,15 @@ export function useCameraPermission() {
 
   useEffect(() => {
     async function requestIfUndetermined() {
-      const initialPermission = await cameraPermission.get();
+      const initialPermission = await cameraPermission.getPermission();
       const isUndetermined = initialPermission === 'undetermined';
-      setPermission(isUndetermined ? await cameraPermission.request() : initialPermission);
+      setPermission(
+        isUndetermined ? await cameraPermission.requestPermission() : initialPermission
+      );
     }
     requestIfUndetermined();
-    return appState.subscribe(async isActive => {
-      if (isActive) setPermission(await cameraPermission.get());
+    return appState.subscribeToChanges(async isActive => {
+      if (isActive) setPermission(await cameraPermission.getPermission());
     });
   }, [cameraPermission, appState]);
 

@@ -8,7 +8,7 @@ export function useConsent() {
   const { api } = useServices();
   const language = useLanguage();
   return useQuery({
-    queryKey: queryKeys.consent(language),
+    queryKey: queryKeys.getConsentKey(language),
     queryFn: () => api.getConsent(language),
   });
 }

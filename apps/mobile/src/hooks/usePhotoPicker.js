@@ -9,7 +9,7 @@ export function usePhotoPicker(onPick) {
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
   async function captureIfPermitted() {
-    const isGranted = (await cameraPermission.request()) === 'granted';
+    const isGranted = (await cameraPermission.requestPermission()) === 'granted';
     setIsCameraDenied(!isGranted);
     return isGranted ? imagePicker.captureWithCamera() : null;
   }

@@ -13,7 +13,7 @@ export function useStartup() {
   const services = useServices();
   const { mutate: startApp, isSuccess } = useMutation({
     mutationFn: () =>
-      Promise.all([services.start(), loadAsync({ ...fontAssets, ...Ionicons.font })]),
+      Promise.all([services.startServices(), loadAsync({ ...fontAssets, ...Ionicons.font })]),
     throwOnError: true,
   });
 
@@ -22,7 +22,7 @@ export function useStartup() {
   }, [startApp]);
 
   useEffect(() => {
-    if (isSuccess) services.device.splashScreen.hide();
+    if (isSuccess) services.device.splashScreen.hideSplashScreen();
   }, [isSuccess, services]);
 
   return isSuccess;

@@ -10,7 +10,7 @@ export function useThread(threadId) {
   const { api, queryClient } = useServices();
   const isFocused = useIsFocused();
   const thread = useThreads().data?.find(({ id }) => id === threadId);
-  const queryKey = queryKeys.messages(threadId);
+  const queryKey = queryKeys.getMessagesKey(threadId);
   const messagesQuery = useQuery({ queryKey, queryFn: () => api.getMessages(threadId) });
 
   // After a failure the thread stays unread until it is opened again.

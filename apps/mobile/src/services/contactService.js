@@ -4,7 +4,7 @@ import { createSerialTask } from './serialTask';
 
 export function createContactService({ stores, api, queryClient, notifications }) {
   function invalidateMessages(threadId) {
-    queryClient.invalidateQueries({ queryKey: queryKeys.messages(threadId) });
+    queryClient.invalidateQueries({ queryKey: queryKeys.getMessagesKey(threadId) });
   }
 
   /** A push message, a launch and the background task all find a reply here, so it is raised once. */
@@ -35,5 +35,5 @@ export function createContactService({ stores, api, queryClient, notifications }
     return threads;
   });
 
-  return { fetchThreads: fetchTask.run, invalidateMessages };
+  return { fetchThreads: fetchTask.requestRun, invalidateMessages };
 }

@@ -28,14 +28,14 @@ export function createLifecycle(services) {
   }
 
   /** Resolves once the stored state is loaded, without waiting for the network. */
-  async function start() {
+  async function startServices() {
     isStarted = true;
     await restoreStateOnce();
     if (isStarted) stopSyncTriggers ??= startSyncTriggers(services);
   }
 
   /** Removes all listeners and timers, and aborts the requests in progress. */
-  async function stop() {
+  async function stopServices() {
     isStarted = false;
     restoration = null;
     stopSyncTriggers?.();
@@ -44,7 +44,7 @@ export function createLifecycle(services) {
     await sync.waitUntilIdle();
   }
 
-  /** The system may call this in a process that has no React tree and never calls `start`. */
+  /** The system may call this in a process that has no React tree and never calls `startServices`. */
   async function runBackgroundSync() {
     await restoreStateOnce();
     questionnaire.discardStaleDraft();
@@ -52,5 +52,5 @@ export function createLifecycle(services) {
     await sync.waitUntilIdle();
   }
 
-  return { start, stop, runBackgroundSync };
+  return { startServices, stopServices, runBackgroundSync };
 }

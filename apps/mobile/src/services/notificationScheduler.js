@@ -53,7 +53,7 @@ export function createNotificationScheduler({ device, system, stores, clock, i18
 
   /** Passes `notifications` to the system and records the ids of those that it accepts. */
   async function submitNotifications(notifications) {
-    const results = await Promise.allSettled(notifications.map(system.schedule));
+    const results = await Promise.allSettled(notifications.map(system.scheduleNotification));
     const newIds = notifications
       .filter((_notification, index) => results[index].status === 'fulfilled')
       .map(notification => notification.id)
@@ -81,7 +81,7 @@ export function createNotificationScheduler({ device, system, stores, clock, i18
       .filter(({ id }) => !presentedIds.includes(id))
       .filter(({ id }) => scheduledIds.includes(id) || !getAcceptedIds().includes(id));
     for (const notification of undeliveredNotifications) {
-      await system.cancel(notification.id);
+      await system.cancelNotification(notification.id);
       await submitNotifications([{ ...notification, triggerAtMs: null }]);
     }
   }
@@ -91,14 +91,14 @@ export function createNotificationScheduler({ device, system, stores, clock, i18
     const expectedIds = listExpectedNotifications().map(notification => notification.id);
     if (getParticipant({ stores })) expectedIds.push(TEST_NOTIFICATION_ID);
     const obsoleteIds = scheduledIds.filter(id => !expectedIds.includes(id));
-    await Promise.all(obsoleteIds.map(system.cancel));
+    await Promise.all(obsoleteIds.map(system.cancelNotification));
   }
 
   async function dismissStaleNotifications() {
     const presentedIds = await system.listPresentedIds();
     const relevantIds = listRelevantPresentedIds();
     const staleIds = presentedIds.filter(id => !relevantIds.includes(id));
-    await Promise.all(staleIds.map(system.dismiss));
+    await Promise.all(staleIds.map(system.dismissNotification));
   }
 
   return createSerialTask(async () => {

@@ -34,23 +34,25 @@ export function createNotificationService({ device, stores, clock, i18n }) {
   async function requestPermission() {
     await system.requestPermission();
     await refreshPermissions();
-    await scheduler.run();
+    await scheduler.requestRun();
     return stores.runtime.getState().permissions.notifications;
   }
 
   function sendTestNotification() {
     const triggerAtMs = device.clock.getNowMs() + TEST_NOTIFICATION_DELAY_MS;
-    return system.schedule({ ...buildTestNotification(i18n), triggerAtMs });
+    return system.scheduleNotification({ ...buildTestNotification(i18n), triggerAtMs });
   }
 
   function announceReply(threadId) {
     const notification = buildReplyNotification(i18n, threadId);
-    return system.schedule({ ...notification, triggerAtMs: null });
+    return system.scheduleNotification({ ...notification, triggerAtMs: null });
   }
 
   function announceSessionEnd(signOutReason) {
     const notification = buildSessionEndNotification(i18n, signOutReason);
-    return system.schedule({ ...notification, triggerAtMs: null }).catch(ignoreNotificationError);
+    return system
+      .scheduleNotification({ ...notification, triggerAtMs: null })
+      .catch(ignoreNotificationError);
   }
 
   return {
@@ -60,8 +62,8 @@ export function createNotificationService({ device, stores, clock, i18n }) {
     sendTestNotification,
     announceReply,
     announceSessionEnd,
-    dismissReply: threadId => system.dismiss(getReplyNotificationId(threadId)),
-    scheduleNotifications: scheduler.run,
+    dismissReply: threadId => system.dismissNotification(getReplyNotificationId(threadId)),
+    scheduleNotifications: scheduler.requestRun,
     waitUntilIdle: scheduler.waitUntilIdle,
   };
 }

@@ -28,10 +28,10 @@ export function createNotificationSystem(notifications) {
     getPermission: wrapMethod('getPermission'),
     requestPermission: wrapMethod('requestPermission'),
     canScheduleExactAlarms: wrapMethod('canScheduleExactAlarms'),
-    schedule: wrapMethod('schedule'),
-    cancel: wrapMethod('cancel'),
+    scheduleNotification: wrapMethod('scheduleNotification'),
+    cancelNotification: wrapMethod('cancelNotification'),
     listScheduledIds: wrapMethod('listScheduledIds'),
     listPresentedIds: wrapMethod('listPresentedIds'),
-    dismiss: wrapMethod('dismiss'),
+    dismissNotification: wrapMethod('dismissNotification'),
   };
 }

@@ -80,5 +80,5 @@ export function createPlanSync({
     }
   });
 
-  return { syncPlan: syncTask.run, waitUntilIdle: syncTask.waitUntilIdle };
+  return { syncPlan: syncTask.requestRun, waitUntilIdle: syncTask.waitUntilIdle };
 }

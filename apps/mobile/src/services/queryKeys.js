@@ -1,6 +1,6 @@
 export const queryKeys = {
   threads: ['threads'],
   summary: ['summary'],
-  messages: threadId => ['messages', threadId],
-  consent: language => ['consent', language],
+  getMessagesKey: threadId => ['messages', threadId],
+  getConsentKey: language => ['consent', language],
 };

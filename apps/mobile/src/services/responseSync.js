@@ -39,7 +39,7 @@ export function createResponseSync({ device, stores, api, queryClient, onItemsSe
 
   // The queue's only retry loop. react-query pauses it while the app is offline or in the background.
   const flushMutation = new MutationObserver(queryClient, {
-    mutationFn: flushTask.joinOrRun,
+    mutationFn: flushTask.joinOrStartRun,
     networkMode: 'offlineFirst',
     gcTime: Infinity,
     retry: (_retryIndex, error) => isOperationalError(error) && error.code !== 'session_changed',
@@ -52,7 +52,7 @@ export function createResponseSync({ device, stores, api, queryClient, onItemsSe
    */
   async function flushResponseQueue() {
     if (listPendingItems(stores).length === 0) return;
-    const attempt = flushTask.run();
+    const attempt = flushTask.requestRun();
     if (!flushMutation.getCurrentResult().isPending) {
       flushMutation.mutate().catch(ignoreOperationalError);
     }

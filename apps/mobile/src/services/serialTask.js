@@ -1,6 +1,6 @@
 /**
- * Wraps the async function `task` so that it never runs twice at once. Calls to `run` during a run
- * share one further run, because the active one may have read its input before they were made.
+ * Wraps the async function `task` so that it never runs twice at once. Calls to `requestRun` during
+ * a run share one further run, because the active one may have read its input before those calls.
  */
 export function createSerialTask(task) {
   let activeRun = null;
@@ -8,7 +8,7 @@ export function createSerialTask(task) {
 
   function startRun() {
     nextRun = null;
-    // Deferring `task` sets `activeRun` before a store listener can call `run` again.
+    // Deferring `task` sets `activeRun` before a store listener can call `requestRun` again.
     activeRun = Promise.resolve()
       .then(task)
       .finally(() => {
@@ -17,15 +17,15 @@ export function createSerialTask(task) {
     return activeRun;
   }
 
-  function run() {
+  function requestRun() {
     if (nextRun) return nextRun;
     if (!activeRun) return startRun();
     nextRun = activeRun.then(startRun, startRun);
     return nextRun;
   }
 
-  /** Like `run`, but shares the active run instead of requesting a further one. */
-  function joinOrRun() {
+  /** Like `requestRun`, but shares the active run instead of requesting a further one. */
+  function joinOrStartRun() {
     return nextRun ?? activeRun ?? startRun();
   }
 
@@ -35,5 +35,5 @@ export function createSerialTask(task) {
     }
   }
 
-  return { run, joinOrRun, waitUntilIdle };
+  return { requestRun, joinOrStartRun, waitUntilIdle };
 }

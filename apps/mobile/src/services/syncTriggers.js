@@ -59,8 +59,8 @@ export function startSyncTriggers(services) {
   focusManager.setFocused(device.appState.getIsActive());
   queryClient.mount();
   const cleanups = [
-    device.network.subscribe(handleNetworkChange),
-    device.appState.subscribe(handleAppStateChange),
+    device.network.subscribeToChanges(handleNetworkChange),
+    device.appState.subscribeToChanges(handleAppStateChange),
     stores.session.subscribe(updateForegroundTasks),
     () => setTimersEnabled(false),
     () => setPushEnabled(false),

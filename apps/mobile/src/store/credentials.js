@@ -7,16 +7,16 @@ export function createCredentials({ secureStorage, createUuid }) {
   const tokenEntry = createStorageEntry(secureStorage, 'refreshToken');
 
   async function getDeviceId() {
-    const storedDeviceId = await deviceIdEntry.read();
+    const storedDeviceId = await deviceIdEntry.readValue();
     if (storedDeviceId) return storedDeviceId;
     const deviceId = createUuid();
-    await deviceIdEntry.write(deviceId);
+    await deviceIdEntry.writeValue(deviceId);
     return deviceId;
   }
 
   /** The token is stored with its owner, so a kill during sign-in cannot pair it with another id. */
   async function getRefreshToken(participantId) {
-    const stored = await tokenEntry.read();
+    const stored = await tokenEntry.readValue();
     return stored?.participantId === participantId ? stored.refreshToken : null;
   }
 
@@ -24,8 +24,8 @@ export function createCredentials({ secureStorage, createUuid }) {
     getDeviceId,
     getRefreshToken,
     saveRefreshToken: (participantId, refreshToken) =>
-      tokenEntry.write({ participantId, refreshToken }),
+      tokenEntry.writeValue({ participantId, refreshToken }),
     // A failed deletion is repeated at the next launch.
-    deleteRefreshToken: () => tokenEntry.remove().catch(ignoreStorageError),
+    deleteRefreshToken: () => tokenEntry.removeValue().catch(ignoreStorageError),
   };
 }

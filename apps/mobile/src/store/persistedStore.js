@@ -17,7 +17,9 @@ export function createPersistedStore(storage, name, initialState) {
   }
 
   function loadState() {
-    return runInOrder(async () => store.setState({ ...initialState, ...(await entry.read()) }));
+    return runInOrder(async () =>
+      store.setState({ ...initialState, ...(await entry.readValue()) })
+    );
   }
 
   /**
@@ -27,7 +29,7 @@ export function createPersistedStore(storage, name, initialState) {
   function commitState(getChanges, { isWriteOptional = false } = {}) {
     return runInOrder(async () => {
       const changes = getChanges(store.getState());
-      const write = entry.write({ ...store.getState(), ...changes });
+      const write = entry.writeValue({ ...store.getState(), ...changes });
       await (isWriteOptional ? write.catch(ignoreStorageError) : write);
       store.setState(changes);
     });
@@ -39,7 +41,7 @@ export function createPersistedStore(storage, name, initialState) {
    */
   function updateState(changes) {
     store.setState(changes);
-    return runInOrder(() => entry.write(store.getState())).catch(ignoreStorageError);
+    return runInOrder(() => entry.writeValue(store.getState())).catch(ignoreStorageError);
   }
 
   return {

@@ -24,13 +24,13 @@ export function createStorageEntry(storage, name) {
   }
 
   return {
-    read: () =>
+    readValue: () =>
       accessStorage(async () => {
         const text = await storage.getItem(key);
         return text ? parseEntry(text) : null;
       }),
-    write: value =>
+    writeValue: value =>
       accessStorage(() => storage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, value }))),
-    remove: () => accessStorage(() => storage.removeItem(key)),
+    removeValue: () => accessStorage(() => storage.removeItem(key)),
   };
 }

@@ -57,7 +57,7 @@ test('shows a team reply in the open thread', async () => {
 
 test('raises one notification for a team reply', async () => {
   const { device, threadId } = await sendMessageWithPhoto();
-  const scheduleSpy = jest.spyOn(device.notifications, 'schedule');
+  const scheduleSpy = jest.spyOn(device.notifications, 'scheduleNotification');
 
   await sendTeamReply(threadId, 'Please restart the app.');
   await screen.findByText('Please restart the app.');

@@ -15,7 +15,7 @@ export async function createParticipantWithThread({ hasPhoto = false } = {}) {
     thread.photoKey = photoKey;
   }
   await services.api.createThread(thread);
-  await services.stop();
+  await services.stopServices();
   return { device, participant, threadId: thread.id };
 }
 

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { SAMPLE_PHOTO_URI } from '../../dev/fakes/samplePhoto';
 import { insertPastResponses } from './pastResponses';
 import { readSignInCode, setServerTime } from './testApi';
-import { createTestDevice, moveToPrompt, startServices } from './testDevice';
+import { createTestDevice, moveToPrompt, startTestServices } from './testDevice';
 
 /** 06:00 in the fake device's default zone, so the first day has all four prompts. */
 export const ENROLMENT_TIME = '2027-02-01T06:00:00Z';
@@ -44,7 +44,7 @@ export async function startActiveParticipant({
 } = {}) {
   await setServerTime(now);
   const device = await createTestDevice({ notificationPermission: 'granted', ...deviceState });
-  const services = await startServices(device);
+  const services = await startTestServices(device);
   const { api, stores } = services;
   await signIn(services, createPhoneNumber());
   const consent = await api.getConsent('en');
@@ -62,7 +62,7 @@ export async function startActiveParticipant({
 /** Like `startActiveParticipant`, but with the app closed. Returns `{ device, participant, prompts }`. */
 export async function createActiveParticipant(options) {
   const { services, ...enrolment } = await startActiveParticipant(options);
-  await services.stop();
+  await services.stopServices();
   return enrolment;
 }
 

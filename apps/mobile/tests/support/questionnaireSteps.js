@@ -36,7 +36,7 @@ export async function openQuestionnaireAtStep(step, { answers, components, ...op
   await fillDraft(firstServices, prompts[0]);
   const stepIndex = QUESTIONNAIRE_STEPS.indexOf(step);
   firstServices.questionnaire.updateDraft({ ...answers, stepIndex });
-  await firstServices.stop();
+  await firstServices.stopServices();
 
   await tapPromptNotification(device, prompts[0]);
   const services = await renderApp({

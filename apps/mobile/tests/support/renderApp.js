@@ -34,7 +34,7 @@ export async function renderApp(device, { fontScale = 1 } = {}) {
 /** Force-quits the app. The device keeps what was stored. */
 export async function quitApp(services) {
   screen.unmount();
-  await services.stop();
+  await services.stopServices();
 }
 
 export async function restartApp(services) {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createPhoneNumber, ENROLMENT_TIME, signIn } from './participants';
 import { enterText, findHeading, pressButton, renderApp } from './renderApp';
 import { apiHttp, queryDatabase, setServerTime } from './testApi';
-import { createTestDevice, startServices } from './testDevice';
+import { createTestDevice, startTestServices } from './testDevice';
 
 export async function listSmsTo(phoneE164) {
   const { data: messages } = await apiHttp.get('/dev/sms');
@@ -41,7 +41,7 @@ export async function openOnboardingStep(routeName, { fontScale, ...deviceState 
   await setServerTime(ENROLMENT_TIME);
   const device = await createTestDevice(deviceState);
   const phoneE164 = createPhoneNumber();
-  const seedServices = await startServices(device);
+  const seedServices = await startTestServices(device);
   const { api, participant } = seedServices;
   await signIn(seedServices, phoneE164);
   if (routeName !== 'Eligibility') {
@@ -51,7 +51,7 @@ export async function openOnboardingStep(routeName, { fontScale, ...deviceState 
     const consent = await api.getConsent('en');
     await participant.updateParticipant({ consentVersion: consent.version });
   }
-  await seedServices.stop();
+  await seedServices.stopServices();
 
   return { device, phoneE164, services: await renderApp(device, { fontScale }) };
 }

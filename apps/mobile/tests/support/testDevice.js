@@ -17,7 +17,7 @@ timeoutManager.setTimeoutProvider({
 });
 
 afterEach(async () => {
-  await Promise.all(createdServices.splice(0).map(services => services.stop()));
+  await Promise.all(createdServices.splice(0).map(services => services.stopServices()));
 });
 
 /**
@@ -44,9 +44,9 @@ export function createTestServices(device) {
 }
 
 /** Launches the services on `device` and waits for their first sync. */
-export async function startServices(device) {
+export async function startTestServices(device) {
   const services = createTestServices(device);
-  await services.start();
+  await services.startServices();
   await services.sync.waitUntilIdle();
   return services;
 }
@@ -54,13 +54,13 @@ export async function startServices(device) {
 /** Returns a copy of the device as it is now, which the killed `services` cannot write to. */
 export async function killServices(services) {
   const deviceState = services.device.controls.getState();
-  await services.stop();
+  await services.stopServices();
   return createTestDevice(deviceState);
 }
 
 /** Kills `services` and returns new ones, on a copy of the device that has no injected fault. */
 export async function relaunchServices(services) {
-  return startServices(await killServices(services));
+  return startTestServices(await killServices(services));
 }
 
 /** Moves the app to the background and back, and waits for the sync that this starts. */

@@ -37,7 +37,7 @@ export function AppText({
   ...textProps
 }) {
   const { colors } = useTheme();
-  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const appLanguage = useLanguage();
 
   return (
@@ -49,7 +49,6 @@ export function AppText({
           variant,
           isBold,
           fontScale,
-          windowWidth,
           maxFontScale,
           language: language ?? appLanguage,
         }),

@@ -14,7 +14,7 @@ function ErrorFallback({ error, onRetry }) {
 
   // After an error during startup, the splash screen would cover this message.
   useEffect(() => {
-    splashScreen.hide();
+    splashScreen.hideSplashScreen();
   }, [splashScreen]);
 
   return (

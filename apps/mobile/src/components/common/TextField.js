@@ -26,7 +26,7 @@ export function TextField({
   ...inputProps
 }) {
   const { colors, colorScheme } = useTheme();
-  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const language = useLanguage();
   const appDirection = useDirection();
   const [isFocused, setIsFocused] = useState(false);
@@ -37,7 +37,6 @@ export function TextField({
     variant,
     language,
     fontScale,
-    windowWidth,
     maxFontScale,
   });
   const validBorderColor = isFocused ? colors.accent : colors.border;

@@ -11,7 +11,7 @@ async function createParticipantWithReply() {
   const { services, device, prompts } = await startActiveParticipant();
   const threadId = device.createUuid();
   await services.api.createThread({ id: threadId, subject: 'A cold', body: 'May I continue?' });
-  await services.stop();
+  await services.stopServices();
   await sendTeamReply(threadId, REPLY_BODY);
   return { device, prompts, threadId };
 }

@@ -66,9 +66,9 @@ test('a notification that the participant dismissed is not presented again', asy
   await moveToPrompt(device, prompts[0]);
   device.controls.setState({ presentedNotifications: [] });
 
-  const relaunched = await relaunchServices(services);
+  const relaunchedServices = await relaunchServices(services);
 
-  expect(listPresentedNotifications(relaunched.device)).toEqual([]);
+  expect(listPresentedNotifications(relaunchedServices.device)).toEqual([]);
 });
 
 test('a prompt whose response was rejected as not due gets its notification back', async () => {
@@ -88,7 +88,7 @@ describe.each([
   'getPermission',
   'listScheduledIds',
   'listPresentedIds',
-  'dismiss',
+  'dismissNotification',
 ])('a background task in which %s rejects', methodName => {
   let responseId;
 
@@ -114,7 +114,7 @@ test('a reply whose notification the system rejected is announced by the next fe
   const thread = { id: device.createUuid(), subject: 'Gift card', body: 'When is it sent?' };
   await services.api.createThread(thread);
   await sendTeamReply(thread.id, 'Tomorrow.');
-  jest.spyOn(device.notifications, 'schedule').mockRejectedValueOnce(NATIVE_ERROR);
+  jest.spyOn(device.notifications, 'scheduleNotification').mockRejectedValueOnce(NATIVE_ERROR);
   await services.contact.fetchThreads();
 
   await services.contact.fetchThreads();

@@ -45,16 +45,20 @@ describe('prompt notifications', () => {
 
   test('are scheduled again offline, although the system still lists them', async () => {
     await setAirplaneMode(services, true);
-    const schedule = jest.spyOn(device.notifications, 'schedule');
+    const scheduleSpy = jest.spyOn(device.notifications, 'scheduleNotification');
 
     await resumeApp(services);
 
-    expect(listIds(schedule.mock.calls.flat())).toEqual(expect.arrayContaining(listIds(prompts)));
+    expect(listIds(scheduleSpy.mock.calls.flat())).toEqual(
+      expect.arrayContaining(listIds(prompts))
+    );
   });
 
   test('are scheduled even if the system rejects one', async () => {
     device.controls.setState({ scheduledNotifications: [] });
-    jest.spyOn(device.notifications, 'schedule').mockRejectedValueOnce(new Error('Rejected'));
+    jest
+      .spyOn(device.notifications, 'scheduleNotification')
+      .mockRejectedValueOnce(new Error('Rejected'));
 
     await services.notifications.scheduleNotifications();
 
@@ -92,7 +96,7 @@ describe('a delivered prompt notification', () => {
 
 describe('reminders', () => {
   test('follow the last prompt when the app stays closed', async () => {
-    await services.stop();
+    await services.stopServices();
 
     device.controls.advanceClock(6 * MS_PER_DAY);
 

@@ -6,7 +6,7 @@ import {
   createTestDevice,
   resumeApp,
   setAirplaneMode,
-  startServices,
+  startTestServices,
 } from '../../support/testDevice';
 import { createReplyGate } from '../../support/testTransport';
 
@@ -34,7 +34,7 @@ test("a sync reports the phone's current delivery settings", async () => {
 test('no device report is sent before consent', async () => {
   const device = await createTestDevice();
 
-  await signIn(await startServices(device), createPhoneNumber());
+  await signIn(await startTestServices(device), createPhoneNumber());
 
   expect(device.transport.requests).toEqual([
     'POST /auth/code',

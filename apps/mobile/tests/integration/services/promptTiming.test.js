@@ -115,9 +115,9 @@ describe("two minutes into the next day's prompt", () => {
   test('an offline launch finds the prompt in the stored plan', async () => {
     device.controls.setState({ isAirplaneMode: true });
 
-    const relaunched = await relaunchServices(services);
+    const relaunchedServices = await relaunchServices(services);
 
-    expect(getOpenPrompt(relaunched)).toEqual({
+    expect(getOpenPrompt(relaunchedServices)).toEqual({
       id: prompts[4].id,
       deadlineMs: Date.parse(prompts[4].expiresAt),
       isStarted: false,

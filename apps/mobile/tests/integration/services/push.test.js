@@ -78,9 +78,9 @@ describe('a team reply', () => {
     test('is not announced again after a relaunch', async () => {
       device.controls.setState({ presentedNotifications: [] });
 
-      const relaunched = await relaunchServices(services);
+      const relaunchedServices = await relaunchServices(services);
 
-      expect(listPresentedNotifications(relaunched.device)).toEqual([]);
+      expect(listPresentedNotifications(relaunchedServices.device)).toEqual([]);
     });
 
     test('does not suppress the next reply in the thread', async () => {

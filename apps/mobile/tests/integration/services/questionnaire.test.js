@@ -93,10 +93,10 @@ describe('a draft opened at minute 14', () => {
     const draft = getDraft(services);
     await services.sync.waitUntilIdle();
 
-    const relaunched = await relaunchServices(services);
+    const relaunchedServices = await relaunchServices(services);
 
-    expect(getDraft(relaunched)).toEqual(draft);
-    expect(relaunched.device.photoFiles.listFileNames()).toEqual([draft.photoFileName]);
+    expect(getDraft(relaunchedServices)).toEqual(draft);
+    expect(relaunchedServices.device.photoFiles.listFileNames()).toEqual([draft.photoFileName]);
   });
 
   test('can be submitted at minute 23', async () => {
@@ -135,7 +135,7 @@ describe('a draft opened at minute 14', () => {
 test('a launch deletes a photo file that nothing references', async () => {
   await device.photoFiles.savePhoto(SAMPLE_PHOTO_URI);
 
-  const relaunched = await relaunchServices(services);
+  const relaunchedServices = await relaunchServices(services);
 
-  expect(relaunched.device.photoFiles.listFileNames()).toEqual([]);
+  expect(relaunchedServices.device.photoFiles.listFileNames()).toEqual([]);
 });

@@ -36,24 +36,25 @@ async function submitNextPrompt(run) {
 
 // No action waits for the upload that it starts, so the next one can interrupt it.
 const ACTIONS = {
-  submit: submitNextPrompt,
+  submitNextPrompt,
   waitUntilIdle: ({ services }) => services.sync.waitUntilIdle(),
-  disconnect: ({ services }) => services.device.controls.setState({ isAirplaneMode: true }),
-  reconnect: ({ services }) => services.device.controls.setState({ isAirplaneMode: false }),
+  enableAirplaneMode: ({ services }) => services.device.controls.setState({ isAirplaneMode: true }),
+  disableAirplaneMode: ({ services }) =>
+    services.device.controls.setState({ isAirplaneMode: false }),
   injectFault: ({ services }, { route, faultName, count }) =>
     services.device.transport.injectFault(route, FAULTS[faultName], { count }),
   async expireToken({ services }) {
     await services.sync.waitUntilIdle();
     await setClocks(services.device, services.clock.getNowMs() + ACCESS_TOKEN_LIFETIME_MS);
   },
-  async restart(run) {
+  async restartServices(run) {
     run.services = createTestServices(await killServices(run.services));
-    await run.services.start();
+    await run.services.startServices();
   },
 };
 
 const actionArbitrary = fc.oneof(
-  fc.constant({ name: 'submit' }),
+  fc.constant({ name: 'submitNextPrompt' }),
   fc.record({
     name: fc.constant('injectFault'),
     route: fc.constantFrom('POST /photos', 'POST /responses', 'POST /auth/refresh'),
@@ -61,14 +62,20 @@ const actionArbitrary = fc.oneof(
     count: fc.integer({ min: 1, max: 3 }),
   }),
   fc.record({
-    name: fc.constantFrom('waitUntilIdle', 'disconnect', 'reconnect', 'expireToken', 'restart'),
+    name: fc.constantFrom(
+      'waitUntilIdle',
+      'enableAirplaneMode',
+      'disableAirplaneMode',
+      'expireToken',
+      'restartServices'
+    ),
   })
 );
 
 async function assertEveryResponseArrives(actions) {
   const { services, participant } = await startActiveParticipant();
   const run = { services, savedResponses: [] };
-  for (const action of [...actions, { name: 'submit' }]) {
+  for (const action of [...actions, { name: 'submitNextPrompt' }]) {
     await ACTIONS[action.name](run, action);
   }
 
@@ -76,7 +83,7 @@ async function assertEveryResponseArrives(actions) {
   device.transport.clearFaults();
   await setAirplaneMode(run.services, false);
   await resumeApp(run.services);
-  await run.services.stop();
+  await run.services.stopServices();
 
   expect(await listServerResponses(participant.id)).toMatchObject(
     run.savedResponses.map(response => ({ ...response, photo_key: expect.any(String) }))

@@ -14,7 +14,7 @@ import {
   relaunchServices,
   setAirplaneMode,
   setClocks,
-  startServices,
+  startTestServices,
 } from '../../support/testDevice';
 import { createReplyGate } from '../../support/testTransport';
 
@@ -103,21 +103,23 @@ describe('a storage failure', () => {
 
   test('at launch leaves the queue for the next start', async () => {
     await answerPromptOffline(services, prompts[0]);
-    const relaunched = createTestServices(await killServices(services));
-    relaunched.device.controls.setState({ storageFailures: { keyValueStorage: ['read'] } });
-    await expect(relaunched.start()).rejects.toMatchObject({ code: 'storage_failed' });
-    relaunched.device.controls.setState({ storageFailures: {} });
+    const relaunchedServices = createTestServices(await killServices(services));
+    relaunchedServices.device.controls.setState({ storageFailures: { keyValueStorage: ['read'] } });
+    await expect(relaunchedServices.startServices()).rejects.toMatchObject({
+      code: 'storage_failed',
+    });
+    relaunchedServices.device.controls.setState({ storageFailures: {} });
 
-    await relaunched.start();
+    await relaunchedServices.startServices();
 
-    expect(listSyncStates(relaunched)).toEqual(['pending']);
+    expect(listSyncStates(relaunchedServices)).toEqual(['pending']);
   });
 
   test('is reported for a queue in an unknown format version', async () => {
     const killedDevice = await killServices(services);
     await killedDevice.keyValueStorage.setItem('nosenote.responseQueue', '{"version":2}');
 
-    await expect(startServices(killedDevice)).rejects.toThrow('Format version 2');
+    await expect(startTestServices(killedDevice)).rejects.toThrow('Format version 2');
   });
 });
 
@@ -196,9 +198,9 @@ test.each(['POST /photos', 'POST /responses'])(
     const responseId = await services.questionnaire.submitDraft();
     await gate.whenHeld;
 
-    const relaunched = await relaunchServices(services);
+    const relaunchedServices = await relaunchServices(services);
 
-    expect(listSyncStates(relaunched)).toEqual(['synced']);
+    expect(listSyncStates(relaunchedServices)).toEqual(['synced']);
     expect(await listServerResponseIds(participant)).toEqual([responseId]);
   }
 );

@@ -1,7 +1,12 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '@nosenote/domain';
 import { signIn, startActiveParticipant } from '../../support/participants';
 import { listPresentedNotifications } from '../../support/serviceState';
-import { createTestDevice, resumeApp, setClocks, startServices } from '../../support/testDevice';
+import {
+  createTestDevice,
+  resumeApp,
+  setClocks,
+  startTestServices,
+} from '../../support/testDevice';
 
 let services, device, participant;
 
@@ -37,7 +42,7 @@ describe('a session that expires in the background', () => {
 
 test('a device move that the background task finds is announced', async () => {
   await setClocks(device, device.clock.getNowMs() + MS_PER_MINUTE);
-  const newPhoneServices = await startServices(await createTestDevice());
+  const newPhoneServices = await startTestServices(await createTestDevice());
   await signIn(newPhoneServices, participant.phoneE164, { confirmMove: true });
 
   await services.runBackgroundSync();

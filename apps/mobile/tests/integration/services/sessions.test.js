@@ -23,7 +23,7 @@ import {
   resumeApp,
   setAirplaneMode,
   setClocks,
-  startServices,
+  startTestServices,
 } from '../../support/testDevice';
 import { failWithTimeout, replyAsProxy } from '../../support/testTransport';
 
@@ -54,9 +54,9 @@ describe('a refresh', () => {
   test('that cannot read the keychain keeps the session', async () => {
     device.controls.setState({ storageFailures: { secureStorage: ['read'] } });
 
-    const relaunched = await relaunchServices(services);
+    const relaunchedServices = await relaunchServices(services);
 
-    expect(getSession(relaunched).participant.id).toBe(participant.id);
+    expect(getSession(relaunchedServices).participant.id).toBe(participant.id);
   });
 
   test('after 61 days ends the session', async () => {
@@ -75,7 +75,7 @@ test('a reinstall deletes the refresh token that the keychain kept', async () =>
   const { secureStorage } = device.controls.getState();
   const reinstalledDevice = await createTestDevice({ secureStorage });
 
-  await startServices(reinstalledDevice);
+  await startTestServices(reinstalledDevice);
 
   expect(Object.keys(reinstalledDevice.controls.getState().secureStorage)).toEqual([
     'nosenote.deviceId',
@@ -142,7 +142,7 @@ describe('the old phone after a device move', () => {
   beforeEach(async () => {
     responseId = await answerPromptOffline(services, prompts[0]);
     await moveToPrompt(device, prompts[0], { minutesAfter: 30 });
-    const newPhoneServices = await startServices(await createTestDevice());
+    const newPhoneServices = await startTestServices(await createTestDevice());
     await signIn(newPhoneServices, participant.phoneE164, { confirmMove: true });
     device.transport.injectFault('POST /photos', failWithTimeout);
     await setAirplaneMode(services, false);

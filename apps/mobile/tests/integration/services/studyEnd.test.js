@@ -102,13 +102,13 @@ describe('an offline withdrawal', () => {
   });
 
   test('stays in effect after a relaunch', async () => {
-    const relaunched = await relaunchServices(services);
+    const relaunchedServices = await relaunchServices(services);
 
-    expect(getParticipant(relaunched)).toMatchObject({
+    expect(getParticipant(relaunchedServices)).toMatchObject({
       status: 'withdrawn',
       isWithdrawalPending: true,
     });
-    expect(relaunched.device.controls.getState().scheduledNotifications).toEqual([]);
+    expect(relaunchedServices.device.controls.getState().scheduledNotifications).toEqual([]);
   });
 
   test('is sent on reconnect', async () => {

@@ -7,7 +7,12 @@ import {
 } from '../../support/participants';
 import { listServerResponseIds, listSyncStates } from '../../support/serviceState';
 import { listServerResponses, nodeHttpAdapter, queryDatabase } from '../../support/testApi';
-import { killServices, resumeApp, setAirplaneMode, startServices } from '../../support/testDevice';
+import {
+  killServices,
+  resumeApp,
+  setAirplaneMode,
+  startTestServices,
+} from '../../support/testDevice';
 import {
   dropReply,
   failWithTimeout,
@@ -69,9 +74,9 @@ test('a photo whose upload loses the connection blocks no later response', async
   killedDevice.controls.setState({ isAirplaneMode: false, isAppActive: false });
   killedDevice.transport.injectFault('POST /photos', dropReply, { count: 1 });
 
-  const relaunched = await startServices(killedDevice);
+  const relaunchedServices = await startTestServices(killedDevice);
 
-  expect(listSyncStates(relaunched)).toEqual(['pending', 'synced']);
+  expect(listSyncStates(relaunchedServices)).toEqual(['pending', 'synced']);
 });
 
 test('a photo that the API rejects is reported as upload_rejected', async () => {

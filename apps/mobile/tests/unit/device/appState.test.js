@@ -18,7 +18,7 @@ test.each([
 ])('%s, with the states %j, reaches a subscriber as %j', (_description, states, expectedValues) => {
   AppState.currentState = 'active';
   const listener = jest.fn();
-  appState.subscribe(listener);
+  appState.subscribeToChanges(listener);
   const [, handleChange] = AppState.addEventListener.mock.lastCall;
 
   states.forEach(state => handleChange(state));

@@ -11,20 +11,20 @@ function runDefinedTask() {
 }
 
 test('registers the defined task with a minimum interval of 15 minutes', async () => {
-  await backgroundTask.register(jest.fn());
+  await backgroundTask.registerHandler(jest.fn());
 
   const [taskName] = defineTask.mock.lastCall;
   expect(registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 15 });
 });
 
 test('reports success when the handler resolves', async () => {
-  await backgroundTask.register(async () => {});
+  await backgroundTask.registerHandler(async () => {});
 
   expect(await runDefinedTask()).toBe(BackgroundTaskResult.Success);
 });
 
 test('passes a failure of the handler to the task manager', async () => {
-  await backgroundTask.register(() => Promise.reject(new Error('Sync failed')));
+  await backgroundTask.registerHandler(() => Promise.reject(new Error('Sync failed')));
 
   await expect(runDefinedTask()).rejects.toThrow('Sync failed');
 });

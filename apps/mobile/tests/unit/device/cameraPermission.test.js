@@ -10,11 +10,11 @@ test.each([
 ])('maps the stored permission %j to %s', async (response, expectedPermission) => {
   Camera.getCameraPermissionsAsync.mockResolvedValue(response);
 
-  expect(await cameraPermission.get()).toBe(expectedPermission);
+  expect(await cameraPermission.getPermission()).toBe(expectedPermission);
 });
 
 test('reports a refused request as denied even if the system would ask again', async () => {
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
 
-  expect(await cameraPermission.request()).toBe('denied');
+  expect(await cameraPermission.requestPermission()).toBe('denied');
 });

@@ -55,7 +55,7 @@ test('lets a successful probe override the system verdict', async () => {
 
 test('notifies a subscriber once per change', () => {
   const listener = jest.fn();
-  network.subscribe(listener);
+  network.subscribeToChanges(listener);
 
   emitState({ isInternetReachable: false });
   emitState({ isInternetReachable: false });

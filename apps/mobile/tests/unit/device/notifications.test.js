@@ -27,7 +27,7 @@ function getScheduledRequest() {
 }
 
 test('schedules a prompt as a time-sensitive notification with a date trigger', async () => {
-  await notifications.schedule(PROMPT_NOTIFICATION);
+  await notifications.scheduleNotification(PROMPT_NOTIFICATION);
 
   expect(getScheduledRequest()).toEqual({
     identifier: 'prompt-1',
@@ -43,13 +43,17 @@ test('schedules a prompt as a time-sensitive notification with a date trigger', 
 });
 
 test('uses a channel-only trigger when triggerAtMs is null', async () => {
-  await notifications.schedule({ ...PROMPT_NOTIFICATION, channel: 'messages', triggerAtMs: null });
+  await notifications.scheduleNotification({
+    ...PROMPT_NOTIFICATION,
+    channel: 'messages',
+    triggerAtMs: null,
+  });
 
   expect(getScheduledRequest().trigger).toEqual({ channelId: 'messages' });
 });
 
 test('does not make a message time-sensitive', async () => {
-  await notifications.schedule({ ...PROMPT_NOTIFICATION, channel: 'messages' });
+  await notifications.scheduleNotification({ ...PROMPT_NOTIFICATION, channel: 'messages' });
 
   expect(getScheduledRequest().content.interruptionLevel).toBe('active');
 });
@@ -65,8 +69,8 @@ test('shows a notification that arrives in the foreground', async () => {
 });
 
 test.each([
-  ['cancel', 'cancelScheduledNotificationAsync'],
-  ['dismiss', 'dismissNotificationAsync'],
+  ['cancelNotification', 'cancelScheduledNotificationAsync'],
+  ['dismissNotification', 'dismissNotificationAsync'],
 ])('%s passes the id to %s', async (methodName, libraryFunctionName) => {
   await notifications[methodName]('prompt-1');
 

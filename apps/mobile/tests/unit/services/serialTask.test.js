@@ -9,7 +9,7 @@ test('merges the calls made during a run into one later run', async () => {
     events.push('end');
   });
 
-  await Promise.all([task.run(), task.run(), task.run()]);
+  await Promise.all([task.requestRun(), task.requestRun(), task.requestRun()]);
 
   expect(events).toEqual(['start', 'end', 'start', 'end']);
 });
@@ -18,16 +18,16 @@ test('starts the later run after a failed one', async () => {
   const operation = jest.fn().mockRejectedValueOnce(new Error('First run')).mockResolvedValue();
   const task = createSerialTask(operation);
 
-  const results = await Promise.allSettled([task.run(), task.run()]);
+  const results = await Promise.allSettled([task.requestRun(), task.requestRun()]);
 
   expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
 });
 
-test('joinOrRun shares the active run', async () => {
+test('joinOrStartRun shares the active run', async () => {
   const operation = jest.fn();
   const task = createSerialTask(operation);
 
-  await Promise.all([task.run(), task.joinOrRun()]);
+  await Promise.all([task.requestRun(), task.joinOrStartRun()]);
 
   expect(operation).toHaveBeenCalledTimes(1);
 });

@@ -70,7 +70,7 @@ test.each([
 ])('starts a thread after %s', async (_, responseCount, withdrawal) => {
   const { services, device, participant } = await startActiveParticipant({ responseCount });
   if (withdrawal) await services.api.withdrawFromStudy(withdrawal);
-  await services.stop();
+  await services.stopServices();
   await fillNewThread(device);
 
   await sendNewThread();

@@ -10,7 +10,7 @@ async function openSettingsWithTwoUnsentResponses() {
   device.transport.injectFault('POST /responses', replyAsProxy(503));
   await answerPrompt(seedServices, prompts[0]);
   await answerPrompt(seedServices, prompts[1]);
-  await seedServices.stop();
+  await seedServices.stopServices();
   const services = await renderApp(device);
   await pressTab('Settings');
   await services.sync.waitUntilIdle();

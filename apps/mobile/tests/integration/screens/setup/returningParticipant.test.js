@@ -10,7 +10,7 @@ import {
 } from '../../../support/renderApp';
 import { findParticipantRow, openCodeEntry } from '../../../support/setupSteps';
 import { getServerTimeMs, readSignInCode } from '../../../support/testApi';
-import { createTestDevice, setClocks, startServices } from '../../../support/testDevice';
+import { createTestDevice, setClocks, startTestServices } from '../../../support/testDevice';
 
 let firstDevice;
 let participant;
@@ -42,7 +42,7 @@ describe('signing in on a second device', () => {
 });
 
 test('tells the first device that the study has moved', async () => {
-  const secondServices = await startServices(await createTestDevice());
+  const secondServices = await startTestServices(await createTestDevice());
   await signIn(secondServices, participant.phoneE164, { confirmMove: true });
 
   await renderApp(firstDevice);
