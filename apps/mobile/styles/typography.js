@@ -16,15 +16,16 @@ const VARIANTS = {
 // Roboto lacks these scripts, and a fixed lineHeight clips their taller glyphs on Android.
 const SYSTEM_FONT_LANGUAGES = ['ar', 'hi', 'ja', 'ko', 'zh'];
 
-const MAX_RENDERED_FONT_SIZE = 48;
+const MAX_RENDERED_FONT_SIZE_POINTS = 48;
 
 /**
  * Returns the `fontSize` for the system to multiply by `fontScale`. Sizes above the body size grow
  * by the same number of points as body text, so that a heading's words still fit a narrow screen.
  */
 function getFontSize(size, fontScale, maxFontScale) {
-  const growth = Math.min(size, VARIANTS.body.size) * (Math.min(fontScale, maxFontScale) - 1);
-  return Math.min(size + growth, MAX_RENDERED_FONT_SIZE) / fontScale;
+  const sizeIncreasePoints =
+    Math.min(size, VARIANTS.body.size) * (Math.min(fontScale, maxFontScale) - 1);
+  return Math.min(size + sizeIncreasePoints, MAX_RENDERED_FONT_SIZE_POINTS) / fontScale;
 }
 
 export function getFontStyle({

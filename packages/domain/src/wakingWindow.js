@@ -1,6 +1,5 @@
-import { MAX_WAKING_HOURS, MIN_WAKING_HOURS } from './constants.js';
+import { MAX_WAKING_HOURS, MIN_WAKING_HOURS, MINUTES_PER_HOUR } from './constants.js';
 
-const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 /** Converts a wall-clock time "HH:mm" to minutes since midnight. */

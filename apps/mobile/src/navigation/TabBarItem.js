@@ -9,9 +9,9 @@ import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTheme } from '../hooks/useTheme';
 
 const MAX_LABEL_FONT_SCALE = 1.7;
-const BADGE_MIN_WIDTH = 18;
+const BADGE_MIN_WIDTH_POINTS = 18;
 // `tab` maps to no VoiceOver trait, so iOS would read the item as static text.
-const ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBarItem({ icon, title, unreadCount = 0, isSelected, onPress }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function TabBarItem({ icon, title, unreadCount = 0, isSelected, onPress }
 
   return (
     <Touchable
-      role={ROLE}
+      role={TAB_ROLE}
       aria-selected={isSelected}
       aria-label={hasBadge ? t('navigation.unreadTab', { title, count: unreadCount }) : title}
       onPress={onPress}
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: -spacing.xs,
     end: spacing.sm,
-    minWidth: BADGE_MIN_WIDTH,
+    minWidth: BADGE_MIN_WIDTH_POINTS,
     paddingHorizontal: spacing.xs,
     paddingVertical: 1,
     borderRadius: radii.round,

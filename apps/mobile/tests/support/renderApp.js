@@ -9,7 +9,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 );
 
-const WINDOW_SIZE = { width: 390, height: 844, scale: 3 };
+const WINDOW_SIZE_POINTS = { width: 390, height: 844, scale: 3 };
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 configure({ asyncUtilTimeout: 30_000 });
@@ -21,7 +21,7 @@ beforeEach(() => {
 
 /** Launches the app on a fake device, waits for its first screen and returns its services. */
 export async function renderApp(device, { fontScale = 1 } = {}) {
-  const dimensions = { ...WINDOW_SIZE, fontScale };
+  const dimensions = { ...WINDOW_SIZE_POINTS, fontScale };
   Dimensions.set({ window: dimensions, screen: dimensions });
   device.controls.setState({ isSplashScreenVisible: true });
 

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { iconSizes, MIN_CONTROL_SIZE, radii, spacing } from '../../../styles/layout';
+import { iconSizes, MIN_CONTROL_SIZE_POINTS, radii, spacing } from '../../../styles/layout';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
@@ -68,13 +68,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    minHeight: MIN_CONTROL_SIZE,
+    minHeight: MIN_CONTROL_SIZE_POINTS,
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
-  filled: { minHeight: MIN_CONTROL_SIZE + spacing.xs, paddingHorizontal: spacing.base },
+  filled: { minHeight: MIN_CONTROL_SIZE_POINTS + spacing.xs, paddingHorizontal: spacing.base },
   withLargeText: { paddingHorizontal: spacing.xs },
   outlined: { borderWidth: 1 },
   gradient: { position: 'absolute', inset: 0, borderRadius: radii.control },

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MIN_CONTROL_SIZE, spacing } from '../../../styles/layout';
+import { MIN_CONTROL_SIZE_POINTS, spacing } from '../../../styles/layout';
 import { AppText } from './AppText';
 import { BrandMark } from './BrandMark';
 import { IconButton } from './IconButton';
 
 // The header does not scroll, so its title must leave room for the content.
 const MAX_TITLE_FONT_SCALE = 1.5;
-const BRAND_MARK_SIZE = 36;
+const BRAND_MARK_SIZE_POINTS = 36;
 
 /** Replaces the native header, which truncates its title. `children` follow the title. */
 export function Header({ title, hasBrandMark = false, onBack, onClose, children }) {
@@ -27,7 +27,7 @@ export function Header({ title, hasBrandMark = false, onBack, onClose, children 
       {onClose && (
         <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
       )}
-      {hasBrandMark && <BrandMark size={BRAND_MARK_SIZE} />}
+      {hasBrandMark && <BrandMark size={BRAND_MARK_SIZE_POINTS} />}
       {Boolean(title) && (
         <AppText
           role="heading"
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: MIN_CONTROL_SIZE + spacing.sm,
+    minHeight: MIN_CONTROL_SIZE_POINTS + spacing.sm,
     paddingBottom: spacing.xs,
   },
   withButton: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingTop: spacing.xs },

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { MIN_CONTROL_SIZE, radii } from '../../../styles/layout';
+import { MIN_CONTROL_SIZE_POINTS, radii } from '../../../styles/layout';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -28,8 +28,8 @@ const styles = StyleSheet.create({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: MIN_CONTROL_SIZE,
-    minHeight: MIN_CONTROL_SIZE,
+    minWidth: MIN_CONTROL_SIZE_POINTS,
+    minHeight: MIN_CONTROL_SIZE_POINTS,
     borderRadius: radii.round,
   },
   disabled: { opacity: 0.4 },

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 
-const DEFAULT_SIZE = 40;
+const DEFAULT_SIZE_POINTS = 40;
 const ICON_SIZE_RATIO = 0.52;
 
-export function IconCircle({ name, size = DEFAULT_SIZE }) {
+export function IconCircle({ name, size = DEFAULT_SIZE_POINTS }) {
   const { colors } = useTheme();
 
   return (

@@ -5,8 +5,8 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
 
-const ICON_CIRCLE_SIZE = 80;
-const MAX_TEXT_WIDTH = 320;
+const ICON_CIRCLE_SIZE_POINTS = 80;
+const MAX_TEXT_WIDTH_POINTS = 320;
 
 /** An empty state or an outcome, centered in the free space, with `children` below the text. */
 export function MessageView({ icon, title, body, children }) {
@@ -16,7 +16,7 @@ export function MessageView({ icon, title, body, children }) {
   return (
     <View style={styles.container}>
       <View style={[styles.iconRing, { backgroundColor: colors.accentSurface }]}>
-        <IconCircle name={icon} size={ICON_CIRCLE_SIZE} />
+        <IconCircle name={icon} size={ICON_CIRCLE_SIZE_POINTS} />
       </View>
       <View style={[styles.texts, !isLargeText && styles.narrowTexts]}>
         <AppText role="heading" variant="heading" isCentered>
@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
   },
   iconRing: { alignSelf: 'center', padding: spacing.base, borderRadius: radii.round },
   texts: { gap: spacing.sm },
-  narrowTexts: { alignSelf: 'center', width: '100%', maxWidth: MAX_TEXT_WIDTH },
+  narrowTexts: { alignSelf: 'center', width: '100%', maxWidth: MAX_TEXT_WIDTH_POINTS },
 });

@@ -1,5 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { MIN_CONTROL_SIZE, OUTLINE_WIDTH, radii, spacing } from '../../../styles/layout';
+import {
+  MIN_CONTROL_SIZE_POINTS,
+  OUTLINE_WIDTH_POINTS,
+  radii,
+  spacing,
+} from '../../../styles/layout';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
@@ -60,9 +65,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: MIN_CONTROL_SIZE,
+    minHeight: MIN_CONTROL_SIZE_POINTS,
     padding: spacing.md,
-    borderWidth: OUTLINE_WIDTH,
+    borderWidth: OUTLINE_WIDTH_POINTS,
     borderRadius: radii.control,
   },
   texts: { flex: 1 },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../../styles/layout';
 import { useTheme } from '../../hooks/useTheme';
 
-const SEGMENT_HEIGHT = 6;
+const SEGMENT_HEIGHT_POINTS = 6;
 
 /** One segment per step, filled up to and including the zero-based `stepIndex`. */
 export function StepIndicator({ stepIndex, stepCount, style }) {
@@ -32,5 +32,5 @@ export function StepIndicator({ stepIndex, stepCount, style }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs, paddingVertical: spacing.sm },
-  segment: { flex: 1, height: SEGMENT_HEIGHT, borderRadius: radii.round },
+  segment: { flex: 1, height: SEGMENT_HEIGHT_POINTS, borderRadius: radii.round },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
-import { MIN_CONTROL_SIZE, radii, spacing } from '../../../styles/layout';
+import { MIN_CONTROL_SIZE_POINTS, radii, spacing } from '../../../styles/layout';
 import { getFontStyle } from '../../../styles/typography';
 import { useDirection } from '../../hooks/useDirection';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -8,7 +8,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 
-const MULTILINE_MIN_HEIGHT = 120;
+const MULTILINE_MIN_HEIGHT_POINTS = 120;
 
 /** A labelled TextInput. `error` is a translated message; `ref` and `style` go to the input. */
 export function TextField({
@@ -98,12 +98,12 @@ export function TextField({
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   input: {
-    minHeight: MIN_CONTROL_SIZE + spacing.xs,
+    minHeight: MIN_CONTROL_SIZE_POINTS + spacing.xs,
     paddingHorizontal: spacing.base,
     paddingVertical: spacing.md,
     borderWidth: 1,
     borderRadius: radii.control,
   },
-  multiline: { minHeight: MULTILINE_MIN_HEIGHT, textAlignVertical: 'top' },
+  multiline: { minHeight: MULTILINE_MIN_HEIGHT_POINTS, textAlignVertical: 'top' },
   focused: { outlineWidth: 1, outlineStyle: 'solid' },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { MIN_CONTROL_SIZE, radii, spacing } from '../../../styles/layout';
+import { MIN_CONTROL_SIZE_POINTS, radii, spacing } from '../../../styles/layout';
 import { useDevice } from '../../context/ServicesContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -10,7 +10,7 @@ import { IconCircle } from './IconCircle';
 import { Touchable } from './Touchable';
 
 // Fits "12:30 AM", so that the times of adjacent fields have the same width.
-const MIN_TIME_WIDTH = 108;
+const MIN_TIME_WIDTH_POINTS = 108;
 
 /** Shows the wall-clock time `value` ("HH:mm"), and the system's time picker while `isOpen`. */
 export function TimeField({ icon, label, value, isOpen, onOpen, onClose, onChange }) {
@@ -49,8 +49,13 @@ export function TimeField({ icon, label, value, isOpen, onOpen, onClose, onChang
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: MIN_CONTROL_SIZE },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_CONTROL_SIZE_POINTS,
+  },
   column: { gap: spacing.sm },
   labelInRow: { flex: 1 },
-  time: { minWidth: MIN_TIME_WIDTH, padding: spacing.md, borderRadius: radii.control },
+  time: { minWidth: MIN_TIME_WIDTH_POINTS, padding: spacing.md, borderRadius: radii.control },
 });

@@ -1,4 +1,4 @@
-import { getWakingWindowMinutes, isValidWakingWindow } from '@nosenote/domain';
+import { getWakingWindowMinutes, isValidWakingWindow, MINUTES_PER_HOUR } from '@nosenote/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,6 @@ import { Card } from './Card';
 import { FieldError } from './FieldError';
 import { TimeField } from './TimeField';
 
-const MINUTES_PER_HOUR = 60;
 const MIDNIGHT = '00:00';
 
 function formatDuration(t, durationMinutes) {

@@ -7,7 +7,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 
-const THUMBNAIL_SIZE = 56;
+const THUMBNAIL_SIZE_POINTS = 56;
 
 export function AttachmentPreview({ fileName, isDisabled, onRemove }) {
   const { t } = useTranslation();
@@ -43,6 +43,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     padding: spacing.sm,
   },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.control },
+  thumbnail: {
+    width: THUMBNAIL_SIZE_POINTS,
+    height: THUMBNAIL_SIZE_POINTS,
+    borderRadius: radii.control,
+  },
   label: { flex: 1 },
 });

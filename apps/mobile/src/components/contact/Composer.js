@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
-import { MIN_CONTROL_SIZE, radii, spacing } from '../../../styles/layout';
+import { MIN_CONTROL_SIZE_POINTS, radii, spacing } from '../../../styles/layout';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { IconButton } from '../common/IconButton';
 import { AttachmentField } from './AttachmentField';
 import { BodyField } from './MessageFields';
 
-const MAX_INPUT_HEIGHT = 140;
+const MAX_INPUT_HEIGHT_POINTS = 140;
 
 function SendButton({ isSending, isDisabled, onPress }) {
   const { t } = useTranslation();
@@ -98,11 +98,11 @@ export function Composer({ form }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   fieldInRow: { flex: 1 },
-  input: { minHeight: MIN_CONTROL_SIZE, maxHeight: MAX_INPUT_HEIGHT },
+  input: { minHeight: MIN_CONTROL_SIZE_POINTS, maxHeight: MAX_INPUT_HEIGHT_POINTS },
   sendButton: {
     justifyContent: 'center',
-    width: MIN_CONTROL_SIZE,
-    height: MIN_CONTROL_SIZE,
+    width: MIN_CONTROL_SIZE_POINTS,
+    height: MIN_CONTROL_SIZE_POINTS,
     marginStart: 'auto',
     borderRadius: radii.round,
   },

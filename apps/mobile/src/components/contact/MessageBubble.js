@@ -8,8 +8,8 @@ import { AppText } from '../common/AppText';
 import { MessageText } from './MessageText';
 import { RemotePhoto } from './RemotePhoto';
 
-const MIN_PHOTO_WIDTH = 232;
-const PHOTO_HEIGHT = 184;
+const MIN_PHOTO_WIDTH_POINTS = 232;
+const PHOTO_HEIGHT_POINTS = 184;
 
 export function MessageBubble({ message, onOpenPhoto }) {
   const { t } = useTranslation();
@@ -63,8 +63,8 @@ const styles = StyleSheet.create({
   outgoingBubble: { borderBottomEndRadius: spacing.xs },
   fullWidthBubble: { maxWidth: '100%' },
   photo: {
-    minWidth: MIN_PHOTO_WIDTH,
-    height: PHOTO_HEIGHT,
+    minWidth: MIN_PHOTO_WIDTH_POINTS,
+    height: PHOTO_HEIGHT_POINTS,
     borderRadius: radii.card - spacing.xs,
     overflow: 'hidden',
   },

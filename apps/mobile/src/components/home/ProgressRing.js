@@ -2,19 +2,25 @@ import { BASE_AWARD_RESPONSE_COUNT, TARGET_RESPONSE_COUNT } from '@nosenote/doma
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
-import { OUTLINE_WIDTH, radii } from '../../../styles/layout';
+import { OUTLINE_WIDTH_POINTS, radii } from '../../../styles/layout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 
-const SIZE = 200;
-const STROKE_WIDTH = 16;
-const MARK_SIZE = 32;
-const CENTER = SIZE / 2;
-const RADIUS = (SIZE - MARK_SIZE) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const MARK_ANGLE = (2 * Math.PI * BASE_AWARD_RESPONSE_COUNT) / TARGET_RESPONSE_COUNT;
-const RING_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
+const SIZE_POINTS = 200;
+const STROKE_WIDTH_POINTS = 16;
+const MARK_SIZE_POINTS = 32;
+const CENTER_POINTS = SIZE_POINTS / 2;
+const RADIUS_POINTS = (SIZE_POINTS - MARK_SIZE_POINTS) / 2;
+const CIRCUMFERENCE_POINTS = 2 * Math.PI * RADIUS_POINTS;
+const MARK_ANGLE_RADIANS = (2 * Math.PI * BASE_AWARD_RESPONSE_COUNT) / TARGET_RESPONSE_COUNT;
+const RING_PROPS = {
+  cx: CENTER_POINTS,
+  cy: CENTER_POINTS,
+  r: RADIUS_POINTS,
+  strokeWidth: STROKE_WIDTH_POINTS,
+  fill: 'none',
+};
 const MAX_FONT_SCALE = 1.8;
 
 /** Fills clockwise from the top in both text directions, with a mark at the base award. */
@@ -23,7 +29,7 @@ export function ProgressRing({ completedCount }) {
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
   const counts = { completedCount, targetCount: TARGET_RESPONSE_COUNT };
-  const arcLength = (CIRCUMFERENCE * completedCount) / TARGET_RESPONSE_COUNT;
+  const arcLength = (CIRCUMFERENCE_POINTS * completedCount) / TARGET_RESPONSE_COUNT;
   const isMarkReached = completedCount >= BASE_AWARD_RESPONSE_COUNT;
   const [markColor, markTextColor] = isMarkReached
     ? [colors.accent, colors.card]
@@ -36,7 +42,7 @@ export function ProgressRing({ completedCount }) {
       aria-label={t('home.progress.label', counts)}
       style={styles.ring}
     >
-      <Svg aria-hidden width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+      <Svg aria-hidden width={SIZE_POINTS} height={SIZE_POINTS} style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="progressArc" x1={1} x2={0}>
             <Stop offset={0} stopColor={colors.primaryGradient[0]} />
@@ -49,8 +55,8 @@ export function ProgressRing({ completedCount }) {
             {...RING_PROPS}
             stroke="url(#progressArc)"
             strokeLinecap="round"
-            strokeDasharray={[arcLength, CIRCUMFERENCE]}
-            transform={`rotate(-90 ${CENTER} ${CENTER})`}
+            strokeDasharray={[arcLength, CIRCUMFERENCE_POINTS]}
+            transform={`rotate(-90 ${CENTER_POINTS} ${CENTER_POINTS})`}
           />
         )}
       </Svg>
@@ -74,18 +80,18 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    width: SIZE,
-    height: SIZE,
+    width: SIZE_POINTS,
+    height: SIZE_POINTS,
   },
   mark: {
     position: 'absolute',
-    top: RADIUS * (1 - Math.cos(MARK_ANGLE)),
-    left: RADIUS * (1 + Math.sin(MARK_ANGLE)),
+    top: RADIUS_POINTS * (1 - Math.cos(MARK_ANGLE_RADIANS)),
+    left: RADIUS_POINTS * (1 + Math.sin(MARK_ANGLE_RADIANS)),
     alignItems: 'center',
     justifyContent: 'center',
-    width: MARK_SIZE,
-    height: MARK_SIZE,
-    borderWidth: OUTLINE_WIDTH,
+    width: MARK_SIZE_POINTS,
+    height: MARK_SIZE_POINTS,
+    borderWidth: OUTLINE_WIDTH_POINTS,
     borderRadius: radii.round,
   },
 });

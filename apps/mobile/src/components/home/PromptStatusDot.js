@@ -7,7 +7,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
-const DOT_SIZE = 36;
+const DOT_SIZE_POINTS = 36;
 const APPEARANCES_BY_STATE = {
   answered: { icon: 'checkmark-sharp', colorToken: 'card', surfaceToken: 'success' },
   expired: { icon: 'remove', colorToken: 'textSecondary', surfaceToken: 'track' },
@@ -44,8 +44,8 @@ const styles = StyleSheet.create({
   dot: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: DOT_SIZE,
-    height: DOT_SIZE,
+    width: DOT_SIZE_POINTS,
+    height: DOT_SIZE_POINTS,
     borderRadius: radii.round,
   },
   texts: { flexShrink: 1 },

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { OUTLINE_WIDTH, spacing } from '../../../styles/layout';
+import { OUTLINE_WIDTH_POINTS, spacing } from '../../../styles/layout';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -10,7 +10,7 @@ export function StatusCard({ icon, title, outlineColor, action, children }) {
   const isLargeText = useIsLargeText();
 
   return (
-    <Card style={outlineColor && { borderWidth: OUTLINE_WIDTH, borderColor: outlineColor }}>
+    <Card style={outlineColor && { borderWidth: OUTLINE_WIDTH_POINTS, borderColor: outlineColor }}>
       <View style={styles.row}>
         {!isLargeText && <IconCircle name={icon} />}
         <View style={styles.texts}>

@@ -1,5 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { iconSizes, MIN_CONTROL_SIZE, OUTLINE_WIDTH, radii, spacing } from '../../../styles/layout';
+import {
+  iconSizes,
+  MIN_CONTROL_SIZE_POINTS,
+  OUTLINE_WIDTH_POINTS,
+  radii,
+  spacing,
+} from '../../../styles/layout';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
@@ -41,12 +47,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     maxWidth: '100%',
-    minHeight: MIN_CONTROL_SIZE,
+    minHeight: MIN_CONTROL_SIZE_POINTS,
     paddingStart: spacing.sm,
     paddingEnd: spacing.md,
     paddingVertical: spacing.xs,
-    borderWidth: OUTLINE_WIDTH,
-    borderRadius: MIN_CONTROL_SIZE / 2,
+    borderWidth: OUTLINE_WIDTH_POINTS,
+    borderRadius: MIN_CONTROL_SIZE_POINTS / 2,
   },
   fullWidth: { width: '100%', paddingVertical: spacing.sm, borderRadius: radii.control },
   label: { flexShrink: 1 },

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { iconSizes, OUTLINE_WIDTH, radii, spacing } from '../../../styles/layout';
+import { iconSizes, OUTLINE_WIDTH_POINTS, radii, spacing } from '../../../styles/layout';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
-    borderWidth: OUTLINE_WIDTH,
+    borderWidth: OUTLINE_WIDTH_POINTS,
     borderRadius: radii.card,
   },
   checkmark: { position: 'absolute', top: spacing.sm, end: spacing.sm },

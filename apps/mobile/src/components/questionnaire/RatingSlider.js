@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MIN_CONTROL_SIZE } from '../../../styles/layout';
+import { MIN_CONTROL_SIZE_POINTS } from '../../../styles/layout';
 import { useDirection } from '../../hooks/useDirection';
 import { useRatingText } from '../../hooks/useRatingText';
 import { useTheme } from '../../hooks/useTheme';
@@ -10,7 +10,7 @@ import { useTheme } from '../../hooks/useTheme';
 const MIDPOINT = 0.5;
 // With `step={0}` Android has only 128 intervals.
 const INTERVAL_COUNT = 1000;
-const THUMB_SIZE = 28;
+const THUMB_SIZE_POINTS = 28;
 const DELTAS_BY_ACTION = { increment: 0.05, decrement: -0.05, activate: 0 };
 const ACCESSIBILITY_ACTIONS = Object.keys(DELTAS_BY_ACTION).map(name => ({ name }));
 
@@ -61,7 +61,7 @@ export function RatingSlider({ scale, rating, onChange }) {
           step={1 / INTERVAL_COUNT}
           inverted={direction === 'rtl'}
           tapToSeek
-          thumbSize={THUMB_SIZE}
+          thumbSize={THUMB_SIZE_POINTS}
           thumbTintColor={rating !== null || isSliding ? colors.accent : colors.border}
           minimumTrackTintColor={colors.border}
           maximumTrackTintColor={colors.border}
@@ -76,5 +76,5 @@ export function RatingSlider({ scale, rating, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  slider: { height: MIN_CONTROL_SIZE },
+  slider: { height: MIN_CONTROL_SIZE_POINTS },
 });

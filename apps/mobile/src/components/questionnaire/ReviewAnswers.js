@@ -9,7 +9,7 @@ import { ReviewRating } from './ReviewRating';
 import { ReviewSection } from './ReviewSection';
 
 const LIST_SEPARATOR = ' · ';
-const THUMBNAIL_SIZE = 96;
+const THUMBNAIL_SIZE_POINTS = 96;
 
 export function ReviewAnswers({ onEdit }) {
   const { t } = useTranslation();
@@ -63,5 +63,9 @@ export function ReviewAnswers({ onEdit }) {
 const styles = StyleSheet.create({
   sections: { gap: spacing.sm },
   ratings: { gap: spacing.md, marginTop: spacing.sm },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.control },
+  thumbnail: {
+    width: THUMBNAIL_SIZE_POINTS,
+    height: THUMBNAIL_SIZE_POINTS,
+    borderRadius: radii.control,
+  },
 });

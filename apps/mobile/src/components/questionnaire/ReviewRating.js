@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { OUTLINE_WIDTH, radii, spacing } from '../../../styles/layout';
+import { OUTLINE_WIDTH_POINTS, radii, spacing } from '../../../styles/layout';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRatingText } from '../../hooks/useRatingText';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { LabelledScale } from '../common/LabelledScale';
 
-const MARKER_SIZE = 14;
+const MARKER_SIZE_POINTS = 14;
 
 export function ReviewRating({ scale, rating }) {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function ReviewRating({ scale, rating }) {
   const isLargeText = useIsLargeText();
   const name = t(`scales.${scale}.name`);
   const ratingText = useRatingText(scale, rating);
-  const lineStyle = { height: OUTLINE_WIDTH, backgroundColor: colors.border };
+  const lineStyle = { height: OUTLINE_WIDTH_POINTS, backgroundColor: colors.border };
 
   return (
     <View accessible aria-label={name} aria-valuetext={ratingText}>
@@ -33,5 +33,5 @@ export function ReviewRating({ scale, rating }) {
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.xs },
-  marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: radii.round },
+  marker: { width: MARKER_SIZE_POINTS, height: MARKER_SIZE_POINTS, borderRadius: radii.round },
 });

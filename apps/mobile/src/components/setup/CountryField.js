@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { iconSizes, MIN_CONTROL_SIZE, radii, spacing } from '../../../styles/layout';
+import { iconSizes, MIN_CONTROL_SIZE_POINTS, radii, spacing } from '../../../styles/layout';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
 import { getCountry } from '../../utils/countries';
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: MIN_CONTROL_SIZE + spacing.xs,
+    minHeight: MIN_CONTROL_SIZE_POINTS + spacing.xs,
     paddingHorizontal: spacing.base,
     paddingVertical: spacing.sm,
     borderWidth: 1,

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { OUTLINE_WIDTH, radii, spacing } from '../../../styles/layout';
+import { OUTLINE_WIDTH_POINTS, radii, spacing } from '../../../styles/layout';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { formatMeanRating } from '../../utils/ratingScore';
 import { LabelledScale } from '../common/LabelledScale';
 import { LabelledValue } from './LabelledValue';
 
-const MARKER_SIZE = 22;
-const TRACK_HEIGHT = 10;
+const MARKER_SIZE_POINTS = 22;
+const TRACK_HEIGHT_POINTS = 10;
 
 /** Marks `meanRating`, from 0 to 1, on the labelled `scale`. */
 export function MeanRating({ label, scale, meanRating }) {
@@ -37,15 +37,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    height: TRACK_HEIGHT,
+    height: TRACK_HEIGHT_POINTS,
     marginVertical: spacing.sm,
     borderRadius: radii.round,
   },
-  midpoint: { position: 'absolute', width: OUTLINE_WIDTH, height: TRACK_HEIGHT },
+  midpoint: { position: 'absolute', width: OUTLINE_WIDTH_POINTS, height: TRACK_HEIGHT_POINTS },
   marker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    borderWidth: OUTLINE_WIDTH,
+    width: MARKER_SIZE_POINTS,
+    height: MARKER_SIZE_POINTS,
+    borderWidth: OUTLINE_WIDTH_POINTS,
     borderRadius: radii.round,
   },
 });

@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText';
 import { ResponseDot } from './ResponseDot';
 import { ScentLines } from './ScentLines';
 
-const DECORATION_SIZE = 104;
+const DECORATION_SIZE_POINTS = 104;
 
 function LegendItem({ isSmell, label }) {
   return (
@@ -33,7 +33,7 @@ export function NothingShareCard({ nothingShare, responseCount, smellCount }) {
     <LinearGradient colors={colors.primaryGradient} style={styles.card}>
       {!isLargeText && (
         <View style={styles.decoration}>
-          <ScentLines size={DECORATION_SIZE} color="white" />
+          <ScentLines size={DECORATION_SIZE_POINTS} color="white" />
         </View>
       )}
       <AppText role="heading" variant="subheading" tone="onPrimary">

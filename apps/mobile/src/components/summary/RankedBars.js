@@ -7,7 +7,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { Icon } from '../common/Icon';
 import { LabelledValue } from './LabelledValue';
 
-const BAR_HEIGHT = 10;
+const BAR_HEIGHT_POINTS = 10;
 const MAX_BAR_COUNT = 6;
 
 /** Draws the top `items`, which are `{ label, icon, count }` in descending order of `count`. */
@@ -45,5 +45,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   content: { flex: 1, gap: spacing.xs },
-  bar: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
+  bar: {
+    height: BAR_HEIGHT_POINTS,
+    minWidth: BAR_HEIGHT_POINTS,
+    borderRadius: BAR_HEIGHT_POINTS / 2,
+  },
 });

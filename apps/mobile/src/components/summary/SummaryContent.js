@@ -10,7 +10,7 @@ import { NothingShareCard } from './NothingShareCard';
 import { RankedBars } from './RankedBars';
 import { TimeOfDayChart } from './TimeOfDayChart';
 
-const BRAND_MARK_SIZE = 56;
+const BRAND_MARK_SIZE_POINTS = 56;
 const CATEGORY_ICONS = {
   food: 'restaurant-outline',
   drink: 'cafe-outline',
@@ -89,7 +89,7 @@ export function SummaryContent({ summary }) {
         <RankedBars items={placeItems} />
       </TitledCard>
       <View style={styles.footer}>
-        <BrandMark size={BRAND_MARK_SIZE} />
+        <BrandMark size={BRAND_MARK_SIZE_POINTS} />
         <AppText tone="secondary" isCentered>
           {t('summary.thanks')}
         </AppText>

@@ -1,7 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { MIN_CONTROL_SIZE, OUTLINE_WIDTH, radii, spacing } from '../../../styles/layout';
+import {
+  MIN_CONTROL_SIZE_POINTS,
+  OUTLINE_WIDTH_POINTS,
+  radii,
+  spacing,
+} from '../../../styles/layout';
 import { MessageView } from '../../components/common/MessageView';
 import { TextField } from '../../components/common/TextField';
 import { Touchable } from '../../components/common/Touchable';
@@ -72,10 +77,10 @@ const styles = StyleSheet.create({
   search: { marginBottom: spacing.base },
   row: {
     flexDirection: 'row',
-    minHeight: MIN_CONTROL_SIZE,
+    minHeight: MIN_CONTROL_SIZE_POINTS,
     marginBottom: spacing.xs,
     padding: spacing.md,
-    borderWidth: OUTLINE_WIDTH,
+    borderWidth: OUTLINE_WIDTH_POINTS,
     borderRadius: radii.control,
   },
 });

@@ -14,8 +14,8 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useSession } from '../../hooks/useSession';
 import { useSetupNavigationState } from '../../hooks/useSetupNavigationState';
 
-const BRAND_MARK_SIZE = 88;
-const TAGLINE_MAX_WIDTH = 280;
+const BRAND_MARK_SIZE_POINTS = 88;
+const TAGLINE_MAX_WIDTH_POINTS = 280;
 
 export function LanguageScreen({ navigation }) {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function LanguageScreen({ navigation }) {
   return (
     <Screen footer={footer}>
       <View style={styles.welcome}>
-        <BrandMark size={BRAND_MARK_SIZE} />
+        <BrandMark size={BRAND_MARK_SIZE_POINTS} />
         <AppText role="heading" variant="title" isCentered style={styles.title}>
           {t('setup.language.title')}
         </AppText>
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   title: { marginTop: spacing.sm },
-  tagline: { maxWidth: TAGLINE_MAX_WIDTH },
+  tagline: { maxWidth: TAGLINE_MAX_WIDTH_POINTS },
   languages: { gap: spacing.sm },
 });

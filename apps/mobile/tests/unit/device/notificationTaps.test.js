@@ -3,12 +3,17 @@ import { subscribeToTaps } from '../../../src/device/notificationTaps';
 
 jest.mock('expo-notifications', () => require('../../support/expoNotificationsMock'));
 
-const DATA = { type: 'contact_reply', threadId: 'thread-1' };
+const NOTIFICATION_DATA = { type: 'contact_reply', threadId: 'thread-1' };
 const listener = jest.fn();
 const subscription = { remove: jest.fn() };
 
 function buildResponse(date = 1000) {
-  return { notification: { date, request: { identifier: 'reply-1', content: { data: DATA } } } };
+  return {
+    notification: {
+      date,
+      request: { identifier: 'reply-1', content: { data: NOTIFICATION_DATA } },
+    },
+  };
 }
 
 function emitResponse(response) {
@@ -28,7 +33,7 @@ describe('after a launch by a tap', () => {
   });
 
   test('delivers that tap', () => {
-    expect(listener).toHaveBeenCalledWith(DATA);
+    expect(listener).toHaveBeenCalledWith(NOTIFICATION_DATA);
   });
 
   test('ignores the event for the same tap', () => {
@@ -48,7 +53,7 @@ test('delivers taps on two notifications that share an identifier', () => {
   emitResponse(buildResponse(1000));
   emitResponse(buildResponse(2000));
 
-  expect(listener.mock.calls).toEqual([[DATA], [DATA]]);
+  expect(listener.mock.calls).toEqual([[NOTIFICATION_DATA], [NOTIFICATION_DATA]]);
 });
 
 test('removes the native subscription on unsubscribe', () => {
