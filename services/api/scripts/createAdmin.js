@@ -33,19 +33,19 @@ function createLineReader() {
     return value;
   }
 
-  return { readLine, close: () => readline.close() };
+  return { readLine, closeReader: () => readline.close() };
 }
 
 /** The password is not an argument, because the shell history and the process list show those. */
 async function readCredentials([emailArgument, ...otherArguments]) {
   if (otherArguments.length > 0) throw new ConfigError(USAGE);
-  const { readLine, close } = createLineReader();
+  const { readLine, closeReader } = createLineReader();
   const email = emailArgument ?? (await readLine('Email'));
   const password = await readLine('Password', { isSecret: true });
   if (process.stdin.isTTY && password !== (await readLine('Password again', { isSecret: true }))) {
     throw new ConfigError('The two passwords differ');
   }
-  close();
+  closeReader();
   return { email, password };
 }
 

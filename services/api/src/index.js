@@ -36,8 +36,8 @@ await runEntryPoint(async () => {
     mailGateway,
     photoStorage: createPhotoStorage(config.photoDirectory),
   });
-  const jobs = startJobs(app.context);
-  app.addHook('onClose', async () => jobs.stop());
+  const { stopJobs } = startJobs(app.context);
+  app.addHook('onClose', stopJobs);
   enableGracefulShutdown(app);
   await app.listen({ host: config.host, port: config.port });
 });

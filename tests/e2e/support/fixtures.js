@@ -20,7 +20,7 @@ export const test = baseTest.extend({
     async ({ seedParticipants }, use) => {
       const api = await startApiProcess({ seedParticipants });
       await use(api);
-      await api.stop();
+      await api.stopApi();
     },
     { scope: 'worker', timeout: API_START_TIMEOUT_MS },
   ],

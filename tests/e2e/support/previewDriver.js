@@ -75,8 +75,6 @@ export function createPreviewDriver(page, { previewUrl, apiUrl }) {
         ms => window.nosenote.setClocks(window.nosenote.services.clock.getNowMs() + ms),
         durationMs
       ),
-    changeLanguage: language =>
-      page.evaluate(code => window.nosenote.services.participant.changeLanguage(code), language),
     getDeviceState: () => page.evaluate(() => window.nosenote.controls.getState()),
     setDeviceState: changes =>
       page.evaluate(state => {

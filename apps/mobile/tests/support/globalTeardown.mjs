@@ -1,3 +1,3 @@
 export default async function stopApiProcesses() {
-  await Promise.all(globalThis.apiProcesses.map(apiProcess => apiProcess.stop()));
+  await Promise.all(globalThis.apiProcesses.map(apiProcess => apiProcess.stopApi()));
 }

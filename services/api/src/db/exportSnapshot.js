@@ -31,5 +31,5 @@ export async function openSnapshot(databaseUrl) {
     } while (result.rowCount === batchSize);
   }
 
-  return { copyAsCsv, commitAndReadBatches, close: () => client.end() };
+  return { copyAsCsv, commitAndReadBatches, closeSnapshot: () => client.end() };
 }

@@ -17,7 +17,7 @@ export function createPushListener({ databaseUrl, log, onMessage, onDisconnect }
   let client = null;
   let listeningPromise = null;
 
-  async function connect() {
+  async function openConnection() {
     client = new pg.Client({ ...CONNECTION_OPTIONS, connectionString: databaseUrl });
     client.on('notification', ({ payload }) => onMessage(JSON.parse(payload)));
     client.on('error', error => log.warn({ err: error }, 'The LISTEN connection failed'));
@@ -35,7 +35,7 @@ export function createPushListener({ databaseUrl, log, onMessage, onDisconnect }
   }
 
   function startListening() {
-    listeningPromise ??= connect();
+    listeningPromise ??= openConnection();
     return listeningPromise;
   }
 

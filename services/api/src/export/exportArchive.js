@@ -52,7 +52,7 @@ async function* generateFiles({ config, db, photoStorage }, { scope, includePhot
     const rowBatches = snapshot.commitAndReadBatches(photoQuery, PHOTO_BATCH_SIZE);
     yield* generatePhotoFiles(photoStorage, rowBatches);
   } finally {
-    await snapshot.close();
+    await snapshot.closeSnapshot();
   }
 }
 

@@ -6,7 +6,7 @@ const DAILY_SCHEDULE = '0 3 * * *';
 
 /**
  * Runs the daily job at 03:00 UTC, and once now in case the server was down at that time.
- * `stop()` interrupts a running job and resolves when it no longer uses the database.
+ * `stopJobs()` interrupts a running job and resolves when it no longer uses the database.
  */
 export function startJobs(context) {
   const abortController = new AbortController();
@@ -26,7 +26,7 @@ export function startJobs(context) {
   enqueueRun();
 
   return {
-    async stop() {
+    async stopJobs() {
       abortController.abort();
       await task.destroy();
       await lastRun;

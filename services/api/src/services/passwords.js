@@ -13,7 +13,7 @@ import { computeKeyedHash } from './tokens.js';
 
 const BCRYPT_COST = 10;
 const BCRYPT_HASH_LENGTH = 60;
-const MAX_FAILED_ATTEMPTS = 5;
+const MAX_FAILED_ATTEMPT_COUNT = 5;
 const ATTEMPT_WINDOW_MINUTES = 15;
 
 // No password matches it, and comparing with it takes as long as comparing with a member's hash.
@@ -44,8 +44,8 @@ function recordPasswordAttempt({ config, db, clock }, email) {
     await lockPasswordAttempts(trx);
     await deleteExpiredPasswordAttempts(trx, now);
     const attempts = await listPasswordAttempts(trx, emailHash);
-    if (attempts.length >= MAX_FAILED_ATTEMPTS) {
-      const message = `email had ${MAX_FAILED_ATTEMPTS} wrong passwords in ${ATTEMPT_WINDOW_MINUTES} minutes`;
+    if (attempts.length >= MAX_FAILED_ATTEMPT_COUNT) {
+      const message = `email had ${MAX_FAILED_ATTEMPT_COUNT} wrong passwords in ${ATTEMPT_WINDOW_MINUTES} minutes`;
       throw new RateLimitError(message, attempts[0].expiresAt - now);
     }
     const expiresAt = addMinutes(now, ATTEMPT_WINDOW_MINUTES);

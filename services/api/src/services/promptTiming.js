@@ -5,7 +5,7 @@ import { HttpError, NotFoundError } from '../httpError.js';
 
 const DUE_TOLERANCE_MINUTES = 2;
 
-/** Both clocks must agree, so that a prompt is neither answered ahead nor sent ahead of its time. */
+/** The prompt must be due both at the phone's `reportedAt` and at the server's `now`. */
 function isDue(prompt, { reportedAt, now }) {
   const earliestStart = subMinutes(prompt.scheduledAt, DUE_TOLERANCE_MINUTES);
   return reportedAt >= earliestStart && now >= earliestStart;
@@ -23,7 +23,7 @@ export function assertStartedInTime(prompt, startedAt, now) {
   }
 }
 
-/** Records the first opening. One that a response could not follow is ignored. */
+/** Records the first `openedAt`. One before the prompt is due or after it expires is ignored. */
 export async function recordPromptOpening({ db, clock }, { id, participantId, openedAt }) {
   const prompt = await findPrompt(db, { id, participantId });
   if (!prompt) throw new NotFoundError('Prompt', id);

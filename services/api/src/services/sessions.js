@@ -16,7 +16,7 @@ import { getResendTime, hashSignInCode } from './signInCodes.js';
 import { computeKeyedHash, createRandomToken, hashRandomToken, signAccessToken } from './tokens.js';
 
 const CODE_LIFETIME_MINUTES = 10;
-const MAX_FAILED_ATTEMPTS = 5;
+const MAX_FAILED_ATTEMPT_COUNT = 5;
 const REFRESH_TOKEN_LIFETIME_MS = 60 * MS_PER_DAY;
 
 function assertCodeIsUsable(signInCode, now) {
@@ -24,8 +24,8 @@ function assertCodeIsUsable(signInCode, now) {
   if (now >= expiresAt) {
     throw new HttpError(410, 'code_expired', `The code expired at ${expiresAt.toISOString()}`);
   }
-  if (signInCode.failedAttemptCount >= MAX_FAILED_ATTEMPTS) {
-    const message = `The code had ${MAX_FAILED_ATTEMPTS} wrong attempts; request a new one`;
+  if (signInCode.failedAttemptCount >= MAX_FAILED_ATTEMPT_COUNT) {
+    const message = `The code had ${MAX_FAILED_ATTEMPT_COUNT} wrong attempts; request a new one`;
     throw new RateLimitError(message, getResendTime(signInCode) - now);
   }
 }

@@ -13,7 +13,9 @@ function computeMeanRating(smellReports, scale) {
 
 /** Drops zero counts and sorts the rest in descending order. Ties keep their input order. */
 function rankCounts(counts) {
-  return counts.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count);
+  return counts
+    .filter(({ count }) => count > 0)
+    .sort((first, second) => second.count - first.count);
 }
 
 /** Summarizes a non-empty list of responses, each with its prompt's `scheduledLocalTime`. */

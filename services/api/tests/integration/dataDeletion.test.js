@@ -38,7 +38,7 @@ async function createParticipantWithData(payoutEmail) {
   return { ...participant, photoKeys, threadId };
 }
 
-async function readData({ id, photoKeys, threadId }) {
+async function readStudyData({ id, photoKeys, threadId }) {
   const data = {
     messages: await api.db('messages').where({ threadId }),
     files: photoKeys.filter(photoKey => existsSync(api.photoStorage.getPhotoPath(photoKey))),
@@ -49,11 +49,11 @@ async function readData({ id, photoKeys, threadId }) {
   return data;
 }
 
-function readRow({ id }) {
+function readParticipantRow({ id }) {
   return api.db('participants').where({ id }).first();
 }
 
-/** Blocks the next file deletion. Resolves to its `resume` function once a job has reached it. */
+/** Blocks the next file deletion. Resolves to `resumeDeletion` once a job has reached it. */
 function pauseNextFileDeletion() {
   const { deletePhoto } = api.photoStorage;
   return new Promise(resolve => {
@@ -70,17 +70,17 @@ beforeEach(async () => {
 });
 
 test('deletes every study record of the participant, files included', async () => {
-  expect(Object.values(await readData(participant))).not.toContainEqual([]);
+  expect(Object.values(await readStudyData(participant))).not.toContainEqual([]);
 
   await runDailyJob(api);
 
-  expect(await readData(participant)).toEqual(NO_DATA);
+  expect(await readStudyData(participant)).toEqual(NO_DATA);
 });
 
 test('erases the personal fields of the participant', async () => {
   await runDailyJob(api);
 
-  expect(await readRow(participant)).toMatchObject({
+  expect(await readParticipantRow(participant)).toMatchObject({
     phoneE164: null,
     payoutEmail: null,
     deviceId: null,
@@ -91,21 +91,25 @@ test('erases the personal fields of the participant', async () => {
 });
 
 test('keeps the record of participation', async () => {
-  const { phoneHash, consentedAt } = await readRow(participant);
+  const { phoneHash, consentedAt } = await readParticipantRow(participant);
 
   await runDailyJob(api);
 
-  expect(await readRow(participant)).toMatchObject({ phoneHash, consentedAt, completedCount: 1 });
+  expect(await readParticipantRow(participant)).toMatchObject({
+    phoneHash,
+    consentedAt,
+    completedCount: 1,
+  });
 });
 
 test('changes nothing of a participant who withdrew without a deletion request', async () => {
   const other = await createParticipantWithData('staying@example.org');
   await other.post('/withdraw', { deleteData: false });
-  const expected = [await readRow(other), await readData(other)];
+  const expected = [await readParticipantRow(other), await readStudyData(other)];
 
   await runDailyJob(api);
 
-  expect([await readRow(other), await readData(other)]).toEqual(expected);
+  expect([await readParticipantRow(other), await readStudyData(other)]).toEqual(expected);
 });
 
 test('does not let the deleted number enrol again', async () => {
@@ -138,7 +142,7 @@ describe('with an earned award', () => {
 
     await runDailyJob(api);
 
-    expect((await readRow(participant)).phoneE164).toBe(participant.phoneE164);
+    expect((await readParticipantRow(participant)).phoneE164).toBe(participant.phoneE164);
   });
 
   test('deletes the study records while the award is owed', async () => {
@@ -146,7 +150,7 @@ describe('with an earned award', () => {
 
     await runDailyJob(api);
 
-    expect(await readData(participant)).toEqual(NO_DATA);
+    expect(await readStudyData(participant)).toEqual(NO_DATA);
   });
 
   test.each([
@@ -159,7 +163,10 @@ describe('with an earned award', () => {
 
     await runDailyJob(api);
 
-    expect(await readRow(participant)).toMatchObject({ phoneE164: null, payoutEmail: null });
+    expect(await readParticipantRow(participant)).toMatchObject({
+      phoneE164: null,
+      payoutEmail: null,
+    });
   });
 });
 
@@ -171,46 +178,46 @@ describe('under faults', () => {
       .mockImplementationOnce(deletePhoto)
       .mockRejectedValueOnce(new Error('EIO'));
     await runDailyJob(api);
-    expect((await readData(participant)).files).toHaveLength(2);
+    expect((await readStudyData(participant)).files).toHaveLength(2);
 
     await runDailyJob(api);
 
-    expect(await readData(participant)).toEqual(NO_DATA);
+    expect(await readStudyData(participant)).toEqual(NO_DATA);
   });
 
   test('continues with the next participant after a failure', async () => {
     api.clock.advanceBy(MS_PER_MINUTE);
-    const next = await createParticipantWithData('next@example.org');
-    await next.post('/withdraw', { deleteData: true });
+    const nextParticipant = await createParticipantWithData('next@example.org');
+    await nextParticipant.post('/withdraw', { deleteData: true });
     jest.spyOn(api.photoStorage, 'deletePhoto').mockRejectedValueOnce(new Error('EIO'));
 
     await runDailyJob(api);
 
-    expect(await readData(next)).toEqual(NO_DATA);
+    expect(await readStudyData(nextParticipant)).toEqual(NO_DATA);
   });
 
   test('skips a run while another one holds the lock', async () => {
-    const pause = pauseNextFileDeletion();
+    const pausePromise = pauseNextFileDeletion();
     const firstRun = runDailyJob(api);
-    const resume = await pause;
+    const resumeDeletion = await pausePromise;
 
     await runDailyJob(api);
     const deletionCount = api.photoStorage.deletePhoto.mock.calls.length;
-    resume();
+    resumeDeletion();
     await firstRun;
 
     expect(deletionCount).toBe(1);
   });
 
-  test('finishes the deletion begun at startup before stop() resolves', async () => {
-    const pause = pauseNextFileDeletion();
-    const jobs = startJobs(api);
-    const resume = await pause;
+  test('finishes the deletion begun at startup before stopJobs() resolves', async () => {
+    const pausePromise = pauseNextFileDeletion();
+    const { stopJobs } = startJobs(api);
+    const resumeDeletion = await pausePromise;
 
-    const stopPromise = jobs.stop();
-    resume();
+    const stopPromise = stopJobs();
+    resumeDeletion();
     await stopPromise;
 
-    expect(await readData(participant)).toEqual(NO_DATA);
+    expect(await readStudyData(participant)).toEqual(NO_DATA);
   });
 });

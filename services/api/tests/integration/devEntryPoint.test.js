@@ -8,7 +8,7 @@ beforeAll(async () => {
   apiProcess = await startApiProcess();
 });
 
-afterAll(() => apiProcess.stop());
+afterAll(() => apiProcess.stopApi());
 
 test.each([
   [PREVIEW_ORIGIN, PREVIEW_ORIGIN],

@@ -18,7 +18,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   child.kill('SIGKILL');
-  await storage.remove();
+  await storage.removeStorage();
 });
 
 function spawnScript(scriptPath, overrides) {

@@ -19,18 +19,13 @@ function waitForPort(child) {
   });
 }
 
-/** Starts the dev entry point on loopback, on existing storage. Port 0 selects a free port. */
-export async function spawnApiProcess({
-  databaseUrl,
-  photoDirectory,
-  port = 0,
-  seedParticipants = false,
-}) {
+/** Starts the dev entry point on a free loopback port, on existing storage. */
+export async function spawnApiProcess({ databaseUrl, photoDirectory, seedParticipants = false }) {
   const child = spawn(process.execPath, [DEV_ENTRY_POINT], {
     env: {
       ...process.env,
       HOST: '127.0.0.1',
-      PORT: port,
+      PORT: '0',
       DATABASE_URL: databaseUrl,
       PHOTO_DIRECTORY: photoDirectory,
       SEED_PARTICIPANTS: seedParticipants,
@@ -41,25 +36,24 @@ export async function spawnApiProcess({
   const url = `http://127.0.0.1:${await waitForPort(child)}`;
   return {
     url,
-    pid: child.pid,
-    async kill(signal = 'SIGKILL') {
-      child.kill(signal);
+    async killProcess() {
+      child.kill('SIGKILL');
       await exitPromise;
     },
   };
 }
 
-/** Starts the dev entry point on its own temporary storage, which `stop()` removes. */
+/** Starts the dev entry point on its own temporary storage, which `stopApi()` removes. */
 export async function startApiProcess({ seedParticipants } = {}) {
-  const { databaseUrl, photoDirectory, remove } = await createTemporaryStorage();
+  const { databaseUrl, photoDirectory, removeStorage } = await createTemporaryStorage();
   const apiProcess = await spawnApiProcess({ databaseUrl, photoDirectory, seedParticipants });
   return {
     url: apiProcess.url,
     databaseUrl,
     photoDirectory,
-    async stop() {
-      await apiProcess.kill();
-      await remove();
+    async stopApi() {
+      await apiProcess.killProcess();
+      await removeStorage();
     },
   };
 }

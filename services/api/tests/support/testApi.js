@@ -87,7 +87,7 @@ export function setUpTestApi({ createMailGateway = createFakeMailGateway } = {})
   afterAll(async () => {
     await api.app?.close();
     await api.db?.destroy();
-    await storage.remove();
+    await storage.removeStorage();
   });
 
   return api;

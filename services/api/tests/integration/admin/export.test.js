@@ -25,7 +25,7 @@ beforeEach(async () => {
   }));
 });
 
-async function exportRows(fileName, query) {
+async function downloadRows(fileName, query) {
   const { tables } = await downloadExport(api, query);
   return tables[fileName];
 }
@@ -35,7 +35,7 @@ test('exports a response with the schedule of its prompt', async () => {
   api.clock.setNow('2027-02-01T09:00:00Z');
   await postResponse(participant, prompt, { ...times, pleasantness: 0, categories: ['drink'] });
 
-  const rows = await exportRows('prompts.csv');
+  const rows = await downloadRows('prompts.csv');
 
   expect(rows).toMatchObject([
     {
@@ -67,7 +67,7 @@ test('exports a response with the schedule of its prompt', async () => {
 test('exports a missed prompt with every answer column empty', async () => {
   api.clock.advanceBy(MS_PER_HOUR);
 
-  const [row] = await exportRows('prompts.csv');
+  const [row] = await downloadRows('prompts.csv');
 
   const stateIndex = Object.keys(row).indexOf('prompt_state');
   expect(Object.values(row).slice(stateIndex).join('')).toBe('expired');
@@ -76,7 +76,7 @@ test('exports a missed prompt with every answer column empty', async () => {
 test('leaves the smell columns of a "nothing" report empty', async () => {
   await postResponse(participant, prompt, NOTHING_REPORT);
 
-  const [row] = await exportRows('prompts.csv');
+  const [row] = await downloadRows('prompts.csv');
 
   expect(row).toMatchObject({
     smelled_something: '0',
@@ -90,7 +90,7 @@ test('omits prompts that were never fetched', async () => {
   await api.db('prompts').whereNot({ id: prompt.id }).update({ fetchedAt: null });
   api.clock.advanceBy(48 * MS_PER_HOUR);
 
-  expect(await exportRows('prompts.csv')).toHaveLength(1);
+  expect(await downloadRows('prompts.csv')).toHaveLength(1);
 });
 
 test.each([
@@ -103,7 +103,7 @@ test.each([
 ])('exports the description %j as %j', async (description, expected) => {
   await postResponse(participant, prompt, { description });
 
-  const [row] = await exportRows('prompts.csv');
+  const [row] = await downloadRows('prompts.csv');
 
   expect(row.description).toBe(expected);
 });
@@ -113,7 +113,7 @@ test('exports compliance as answered prompts divided by due prompts', async () =
   await advanceToNextPrompt(api, participant);
   api.clock.advanceBy(MS_PER_HOUR);
 
-  const rows = await exportRows('participants.csv');
+  const rows = await downloadRows('participants.csv');
 
   expect(rows).toMatchObject([
     { active_day_count: '1', due_prompt_count: '2', response_count: '1', compliance: '0.5000' },
@@ -131,7 +131,7 @@ test('exports the device report as text', async () => {
     clockOffsetSeconds: -3,
   });
 
-  const [row] = await exportRows('participants.csv');
+  const [row] = await downloadRows('participants.csv');
 
   expect(row).toMatchObject({
     os_version: '',
@@ -144,7 +144,9 @@ test('exports the device report as text', async () => {
 test('omits a participant who has not consented', async () => {
   await signInParticipant(api);
 
-  expect(await exportRows('participants.csv')).toMatchObject([{ participant_id: participant.id }]);
+  expect(await downloadRows('participants.csv')).toMatchObject([
+    { participant_id: participant.id },
+  ]);
 });
 
 test('applies the country filter', async () => {

@@ -36,7 +36,7 @@ async function startExport() {
     return parseExportArchive(Buffer.concat(chunks));
   }
 
-  return { readRemainder, cancel: () => archive.return() };
+  return { readRemainder, cancelExport: () => archive.return() };
 }
 
 function selectOpenTransactions() {
@@ -99,9 +99,9 @@ test('ignores a change that is committed during the export', async () => {
 });
 
 test('ends its transaction when the download is cancelled', async () => {
-  const { cancel } = await startExport();
+  const { cancelExport } = await startExport();
 
-  await cancel();
+  await cancelExport();
 
   expect(await selectOpenTransactions()).toEqual([]);
 });
