@@ -7,15 +7,15 @@ import { COUNTRY_COLUMN } from '../common/sharedColumns.js';
 import { ChartCard } from './ChartCard.js';
 import {
   AXIS_PROPS,
-  CHART_HEIGHT,
+  CHART_HEIGHT_PIXELS,
   CHART_PROPS,
   GRID_COLOR,
   SERIES_COLOR,
   TOOLTIP_PROPS,
 } from './chartProps.js';
 
-const ROW_HEIGHT = 22;
-const AXIS_AND_LEGEND_HEIGHT = 64;
+const ROW_HEIGHT_PIXELS = 22;
+const AXIS_AND_LEGEND_HEIGHT_PIXELS = 64;
 const STATUS_COLORS = {
   onboarding: 'var(--color-chart-onboarding)',
   active: SERIES_COLOR,
@@ -56,7 +56,10 @@ export function ParticipantCountChart({ participantCounts }) {
         {...CHART_PROPS}
         data={rows}
         layout="vertical"
-        height={Math.max(CHART_HEIGHT, rows.length * ROW_HEIGHT + AXIS_AND_LEGEND_HEIGHT)}
+        height={Math.max(
+          CHART_HEIGHT_PIXELS,
+          rows.length * ROW_HEIGHT_PIXELS + AXIS_AND_LEGEND_HEIGHT_PIXELS
+        )}
       >
         <CartesianGrid stroke={GRID_COLOR} horizontal={false} />
         <XAxis {...AXIS_PROPS} type="number" allowDecimals={false} />

@@ -1,10 +1,10 @@
-export const CHART_HEIGHT = 240;
+export const CHART_HEIGHT_PIXELS = 240;
 
 // Keyboard and screen reader users get the table of ChartCard instead of recharts' own layer.
 export const CHART_PROPS = {
   responsive: true,
   width: '100%',
-  height: CHART_HEIGHT,
+  height: CHART_HEIGHT_PIXELS,
   margin: { top: 8, right: 12, bottom: 0, left: 0 },
   accessibilityLayer: false,
 };

@@ -6,9 +6,8 @@ import { DetailList } from '../common/DetailList.js';
 import { GIFT_CARD_COLUMN, RESEND_COLUMN, SENT_AT_COLUMN } from '../payouts/giftCardColumns.js';
 import { PayoutBadge } from './PayoutBadge.js';
 
-/** `currency` is null until the participant consents. */
 function formatAward(amount, currency, isEarned) {
-  return currency && `${formatMoney(amount, currency)}, ${isEarned ? 'earned' : 'not earned'}`;
+  return `${formatMoney(amount, currency)}, ${isEarned ? 'earned' : 'not earned'}`;
 }
 
 export function PayoutCard({ participant, giftCards }) {

@@ -4,7 +4,7 @@ import { Badge } from '../common/Badge.js';
 import { Meter } from '../common/Meter.js';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail.js';
 
-const RATING_DECIMALS = 2;
+const RATING_DECIMAL_COUNT = 2;
 const PLACE_LABELS = {
   home: 'At home',
   work: 'At work',
@@ -26,7 +26,7 @@ function capitalizeCode(code) {
   return code[0].toUpperCase() + code.slice(1);
 }
 
-/** A response accepted just before its prompt falls due has no listed `prompt` yet. */
+/** Prompts and responses come from separate queries, so a new response can lack its `prompt`. */
 function formatResponseTime(response, prompt) {
   if (!prompt) return formatDateTime(response.submittedAt);
   return `Day ${prompt.studyDay} · ${formatLocalDate(prompt.localDate)}, ${prompt.scheduledLocalTime}`;
@@ -39,7 +39,7 @@ function Ratings({ response }) {
         <div key={scale} className="row row-spread">
           <dt>{capitalizeCode(scale)}</dt>
           <dd>
-            <Meter share={response[scale]}>{response[scale].toFixed(RATING_DECIMALS)}</Meter>
+            <Meter share={response[scale]}>{response[scale].toFixed(RATING_DECIMAL_COUNT)}</Meter>
           </dd>
         </div>
       ))}
