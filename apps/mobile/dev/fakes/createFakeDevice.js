@@ -47,7 +47,7 @@ export function createFakeDevice({
   }
 
   async function pickImage() {
-    return getState().isImagePickerCancelled ? null : samplePhotoUri;
+    return samplePhotoUri;
   }
 
   async function openSettings(pageName) {

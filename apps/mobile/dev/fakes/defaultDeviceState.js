@@ -1,4 +1,4 @@
-/** Everything that a fake device knows. It is plain JSON, so it can be copied and persisted. */
+/** The state of a fake device. It is plain JSON, so it can be copied and persisted. */
 export const DEFAULT_DEVICE_STATE = {
   platform: 'ios',
   preferredLanguages: ['en'],
@@ -18,7 +18,6 @@ export const DEFAULT_DEVICE_STATE = {
   /** The system settings pages opened so far: 'app', 'exactAlarms' or 'battery'. */
   openedSettings: [],
 
-  channelNames: null,
   scheduledNotifications: [],
   presentedNotifications: [],
   coldStartTapData: null,
@@ -32,5 +31,4 @@ export const DEFAULT_DEVICE_STATE = {
 
   /** The stage at which the camera fails: null, 'mount' or 'capture'. */
   cameraFailure: null,
-  isImagePickerCancelled: false,
 };

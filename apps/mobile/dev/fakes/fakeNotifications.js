@@ -79,7 +79,7 @@ export function createFakeNotifications(store, clock) {
 
   return {
     adapter: {
-      configureChannels: async channelNames => store.setState({ channelNames }),
+      configureChannels: async () => {},
       ...permission,
       async canScheduleExactAlarms() {
         const { platform, exactAlarmsAllowed } = store.getState();

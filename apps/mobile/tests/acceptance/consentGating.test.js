@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressControl } from '../support/renderApp';
-import { measureConsent, openOnboardingStep, scrollConsentTo } from '../support/setupSteps';
+import { emitConsentLayout, openOnboardingStep, scrollConsentTo } from '../support/setupSteps';
 
 function findAcceptButton() {
   return screen.findByRole('button', { name: 'Accept' });
@@ -12,13 +12,13 @@ describe('the Accept button', () => {
   });
 
   test('is disabled until the content is measured', async () => {
-    await measureConsent({ viewportHeight: 600, contentHeight: 0 });
+    await emitConsentLayout({ viewportHeight: 600, contentHeight: 0 });
 
     expect(await findAcceptButton()).toBeDisabled();
   });
 
   test('is disabled before the end of the statement', async () => {
-    await measureConsent({ viewportHeight: 600, contentHeight: 3000 });
+    await emitConsentLayout({ viewportHeight: 600, contentHeight: 3000 });
 
     scrollConsentTo(2300);
 
@@ -29,7 +29,7 @@ describe('the Accept button', () => {
     ['at the end of the statement', 2400],
     ['0.4 px short of the end', 2399.6],
   ])('is enabled %s', async (_description, offset) => {
-    await measureConsent({ viewportHeight: 600, contentHeight: 3000 });
+    await emitConsentLayout({ viewportHeight: 600, contentHeight: 3000 });
 
     scrollConsentTo(offset);
 
@@ -37,7 +37,7 @@ describe('the Accept button', () => {
   });
 
   test('stays enabled after scrolling back up', async () => {
-    await measureConsent({ viewportHeight: 600, contentHeight: 3000 });
+    await emitConsentLayout({ viewportHeight: 600, contentHeight: 3000 });
 
     scrollConsentTo(2400);
     scrollConsentTo(0);
@@ -46,13 +46,13 @@ describe('the Accept button', () => {
   });
 
   test('is enabled when the statement fits without scrolling', async () => {
-    await measureConsent({ viewportHeight: 600, contentHeight: 600 });
+    await emitConsentLayout({ viewportHeight: 600, contentHeight: 600 });
 
     expect(await findAcceptButton()).toBeEnabled();
   });
 
   test('is enabled without a scroll gesture by the control after the last section', async () => {
-    await measureConsent({ viewportHeight: 600, contentHeight: 3000 });
+    await emitConsentLayout({ viewportHeight: 600, contentHeight: 3000 });
 
     await pressControl('checkbox', 'I’ve read to the end');
 

@@ -57,7 +57,7 @@ export async function openOnboardingStep(routeName, { fontScale, ...deviceState 
 }
 
 /** Sends the consent screen the layout events that a native ScrollView would. */
-export async function measureConsent({ viewportHeight, contentHeight }) {
+export async function emitConsentLayout({ viewportHeight, contentHeight }) {
   const scrollView = await screen.findByTestId('consent-scroll-view');
   fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: viewportHeight } } });
   fireEvent(scrollView, 'contentSizeChange', 390, contentHeight);

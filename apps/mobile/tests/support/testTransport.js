@@ -5,7 +5,7 @@ import { nodeHttpAdapter } from './testApi';
 // A route is a method and a path, such as 'POST /responses'. A fault is an axios adapter that is
 // used in place of the real one.
 
-/** Creates the link between a fake device and the real API, which records and can fail requests. */
+/** Creates the transport from a fake device to the real API. It records requests and injects faults. */
 export function createTestTransport() {
   const requests = [];
   let activeFaults = [];
@@ -66,23 +66,25 @@ export function replyWithApiError(status, code) {
   return async config => ({ config, status, headers, data: { code, message: code } });
 }
 
-/** Creates a fault that holds the API's reply, from `whenHeld` until `releaseReply()`. */
-export function createReplyGate() {
-  const gate = {};
+/** Creates the fault `holdReply`, which delays the API's reply until `releaseReply()`. */
+export function createDeferredReply() {
   let resolveHeld;
-  gate.whenHeld = new Promise(resolve => {
+  let resolveReleased;
+  const heldPromise = new Promise(resolve => {
     resolveHeld = resolve;
   });
-  gate.holdReply = async config => {
+
+  async function holdReply(config) {
     const response = await nodeHttpAdapter(config);
     // The client repeats a request whose token had expired, and the repetition is the one to hold.
     if (response.status === 401) return response;
     await new Promise(resolve => {
-      gate.releaseReply = resolve;
+      resolveReleased = resolve;
       config.signal?.addEventListener('abort', resolve);
       resolveHeld();
     });
     return response;
-  };
-  return gate;
+  }
+
+  return { holdReply, waitUntilHeld: () => heldPromise, releaseReply: () => resolveReleased() };
 }

@@ -71,7 +71,7 @@ test('a notification that the participant dismissed is not presented again', asy
   expect(listPresentedNotifications(relaunchedServices.device)).toEqual([]);
 });
 
-test('a prompt whose response was rejected as not due gets its notification back', async () => {
+test('a prompt whose response was rejected as not due has its notification scheduled again', async () => {
   device.controls.setNow(Date.parse(prompts[0].scheduledAt) + MS_PER_MINUTE);
   services.questionnaire.openPrompt(prompts[0].id, { isNotificationTap: true });
   await completeDraft(services);

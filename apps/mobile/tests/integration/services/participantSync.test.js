@@ -8,7 +8,7 @@ import {
   setAirplaneMode,
   startTestServices,
 } from '../../support/testDevice';
-import { createReplyGate } from '../../support/testTransport';
+import { createDeferredReply } from '../../support/testTransport';
 
 test("a sync reports the phone's current delivery settings", async () => {
   const { services, device, participant } = await startActiveParticipant({ platform: 'android' });
@@ -55,14 +55,14 @@ test('a language chosen offline is reported on reconnect', async () => {
 
 test('a slow GET /participant does not undo a later change', async () => {
   const { services, device } = await startActiveParticipant();
-  const gate = createReplyGate();
-  device.transport.injectFault('GET /participant', gate.holdReply, { count: 1 });
-  const slowSync = services.sync.syncPlan();
-  await gate.whenHeld;
+  const deferredReply = createDeferredReply();
+  device.transport.injectFault('GET /participant', deferredReply.holdReply, { count: 1 });
+  const slowSyncPromise = services.sync.syncPlan();
+  await deferredReply.waitUntilHeld();
   await services.participant.updateParticipant({ paymentChoice: 'donate' });
 
-  gate.releaseReply();
-  await slowSync;
+  deferredReply.releaseReply();
+  await slowSyncPromise;
 
   expect(getParticipant(services).paymentChoice).toBe('donate');
 });

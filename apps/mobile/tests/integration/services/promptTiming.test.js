@@ -30,7 +30,7 @@ describe.each([40, -40])('with a device clock that is off by %i minutes', offset
     expect(getMinutesAfterPrompt(triggerAtMs)).toBeCloseTo(offsetMinutes, 0);
   });
 
-  test('correcting the clock offline removes the shift', async () => {
+  test('correcting the clock offline removes the offset', async () => {
     device.controls.setState({ isAirplaneMode: true });
     await resumeApp(services);
     device.controls.setNow(services.clock.getNowMs());
@@ -41,7 +41,7 @@ describe.each([40, -40])('with a device clock that is off by %i minutes', offset
     expect(getMinutesAfterPrompt(triggerAtMs)).toBeCloseTo(0, 0);
   });
 
-  test('30 minutes of sleep offline keep the shift', async () => {
+  test('30 minutes of sleep offline keep the offset', async () => {
     device.controls.setState({ isAirplaneMode: true });
     await resumeApp(services);
     device.controls.advanceClock(30 * MS_PER_MINUTE);

@@ -8,7 +8,7 @@ import {
 import { getDraft, listSyncStates } from '../../support/serviceState';
 import { queryDatabase } from '../../support/testApi';
 import { moveToPrompt, relaunchServices, resumeApp } from '../../support/testDevice';
-import { createReplyGate } from '../../support/testTransport';
+import { createDeferredReply } from '../../support/testTransport';
 
 let services, device, prompts;
 
@@ -50,11 +50,11 @@ describe('openPrompt', () => {
   });
 
   test('reports the opening time to the server', async () => {
-    const gate = createReplyGate();
-    device.transport.injectFault(`POST /prompts/${prompts[0].id}/open`, gate.holdReply);
+    const deferredReply = createDeferredReply();
+    device.transport.injectFault(`POST /prompts/${prompts[0].id}/open`, deferredReply.holdReply);
 
     await fillDraft(services, prompts[0]);
-    await gate.whenHeld;
+    await deferredReply.waitUntilHeld();
 
     const [row] = await queryDatabase('SELECT opened_at FROM prompts WHERE id = $1', [
       prompts[0].id,

@@ -119,7 +119,7 @@ describe('an offline sign-out with two pending responses and a draft', () => {
     );
   });
 
-  test('shows nothing of them to another participant', async () => {
+  test('exposes no stored data to another participant', async () => {
     await signIn(services, createPhoneNumber());
 
     expect(listQueueItems(services.stores)).toEqual([]);

@@ -11,7 +11,7 @@ import {
 import { queryDatabase } from '../../support/testApi';
 import { moveToPrompt, resumeApp, setAirplaneMode, setClocks } from '../../support/testDevice';
 import {
-  createReplyGate,
+  createDeferredReply,
   dropReply,
   failWithTimeout,
   replyWithApiError,
@@ -70,18 +70,18 @@ describe.each(['Asia/Tokyo', 'America/Los_Angeles', 'Pacific/Kiritimati'])('in %
 });
 
 test('a slow plan of the previous zone does not replace the new plan', async () => {
-  const gate = createReplyGate();
-  device.transport.injectFault('GET /plan', gate.holdReply, { count: 1 });
-  const slowSync = services.sync.syncPlan();
-  await gate.whenHeld;
+  const deferredReply = createDeferredReply();
+  device.transport.injectFault('GET /plan', deferredReply.holdReply, { count: 1 });
+  const slowSyncPromise = services.sync.syncPlan();
+  await deferredReply.waitUntilHeld();
   device.controls.setState({ timeZone: 'America/New_York' });
   const requestCount = device.transport.requests.length;
 
-  const laterSync = services.sync.syncPlan();
+  const laterSyncPromise = services.sync.syncPlan();
   await waitForNextTask();
   const concurrentRequests = device.transport.requests.slice(requestCount);
-  gate.releaseReply();
-  await Promise.all([slowSync, laterSync]);
+  deferredReply.releaseReply();
+  await Promise.all([slowSyncPromise, laterSyncPromise]);
 
   expect(concurrentRequests).toEqual([]);
   expect(listScheduledPromptIds(device)).toEqual(

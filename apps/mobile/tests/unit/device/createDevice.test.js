@@ -25,13 +25,13 @@ function listFunctionPaths(object, prefix = '') {
 
 const device = createDevice('https://api.example.org');
 
-test('has every function that the fake device offers the app', () => {
+test('implements every function of the fake device', () => {
   const { controls, httpAdapter, ...fakeDevice } = createFakeDevice();
 
   expect(listFunctionPaths(device)).toEqual(expect.arrayContaining(listFunctionPaths(fakeDevice)));
 });
 
-test('describes the phone for the device report', () => {
+test('provides appInfo for the device report', () => {
   expect(device.appInfo).toEqual({
     platform: Platform.OS,
     osVersion: '15',

@@ -11,7 +11,7 @@ describe.each([
     launchPicker.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///photo.heic' }] });
   });
 
-  test('asks for images only', async () => {
+  test('requests images only', async () => {
     await imagePicker[methodName]();
 
     expect(launchPicker).toHaveBeenCalledWith({ mediaTypes: ['images'] });

@@ -45,7 +45,7 @@ test.each([
   expect(network.getIsOnline()).toBe(expectedValue);
 });
 
-test('lets a successful probe override the system verdict', async () => {
+test('lets a successful probe override isInternetReachable', async () => {
   emitState({ isInternetReachable: false });
 
   await configuration.reachabilityTest({ status: 204 });

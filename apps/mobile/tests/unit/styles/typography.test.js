@@ -12,12 +12,9 @@ test.each([
   expect(fontSize * fontScale).toBeCloseTo(expectedSize);
 });
 
-test.each(['ar', 'hi', 'ja', 'ko', 'zh'])(
-  'leaves the font metrics of %s to the system',
-  language => {
-    expect(getFontStyle({ variant: 'body', fontScale: 1, language })).toEqual({
-      fontSize: 16,
-      fontWeight: '400',
-    });
-  }
-);
+test.each(['ar', 'hi', 'ja', 'ko', 'zh'])('sets no fontFamily or lineHeight for %s', language => {
+  expect(getFontStyle({ variant: 'body', fontScale: 1, language })).toEqual({
+    fontSize: 16,
+    fontWeight: '400',
+  });
+});

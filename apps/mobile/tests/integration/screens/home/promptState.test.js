@@ -10,7 +10,7 @@ import {
 import { findHeading, pressButton } from '../../../support/renderApp';
 import { queryDatabase } from '../../../support/testApi';
 import { moveToPrompt, resumeApp, setClocks } from '../../../support/testDevice';
-import { createReplyGate } from '../../../support/testTransport';
+import { createDeferredReply } from '../../../support/testTransport';
 
 function freezeClockAfterPrompt(services, prompt, minutesAfter) {
   freezeClock(services, Date.parse(prompt.scheduledAt) + minutesAfter * MS_PER_MINUTE);
@@ -117,13 +117,13 @@ test("shows 13:00 left before the plan is refreshed, 2 minutes into the next day
   const { services, device, prompts } = await openHome();
   await setClocks(device, '2027-02-01T21:00:00Z');
   device.controls.setState({ isAppActive: false });
-  const planGate = createReplyGate();
-  device.transport.injectFault('GET /plan', planGate.holdReply);
+  const deferredPlan = createDeferredReply();
+  device.transport.injectFault('GET /plan', deferredPlan.holdReply);
   await moveToPrompt(device, prompts[4], { minutesAfter: 2 });
   freezeClockAfterPrompt(services, prompts[4], 2);
 
   device.controls.setState({ isAppActive: true });
-  await planGate.whenHeld;
+  await deferredPlan.waitUntilHeld();
 
   expect(await findCountdown('13:00')).toBeOnTheScreen();
 });

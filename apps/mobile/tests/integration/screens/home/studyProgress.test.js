@@ -30,7 +30,7 @@ describe('at 19 responses', () => {
     ({ services, prompts } = await openHome({ responseCount: 19 }));
   });
 
-  test('shows the distance to the base award in place of the payout', () => {
+  test('shows the remaining count for the base award instead of the payout', () => {
     expect(screen.getByText('1 more questionnaire to earn your payment')).toBeOnTheScreen();
     expect(screen.queryByText('Your payment')).toBeNull();
   });

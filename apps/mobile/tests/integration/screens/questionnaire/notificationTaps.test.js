@@ -89,7 +89,7 @@ describe('a tap in the running app', () => {
       expect(await findHeading('This prompt has expired')).toBeOnTheScreen();
     });
 
-    test('leads back to the unfinished answers', async () => {
+    test('offers to resume the draft', async () => {
       await pressButton('Go to the open prompt');
 
       expect(await screen.findByRole('radio', { name: 'No, I smell nothing' })).toBeChecked();

@@ -9,7 +9,11 @@ import {
 } from '../../../support/questionnaireSteps';
 import { enterText, findHeading, pressButton, pressControl } from '../../../support/renderApp';
 import { getDraft } from '../../../support/serviceState';
-import { createReplyGate, replyAsProxy, replyWithApiError } from '../../../support/testTransport';
+import {
+  createDeferredReply,
+  replyAsProxy,
+  replyWithApiError,
+} from '../../../support/testTransport';
 
 describe('an edit', () => {
   test('returns directly to the review', async () => {
@@ -37,7 +41,7 @@ describe('an edit', () => {
 });
 
 test.each([
-  ['Saved, sending now', createReplyGate().holdReply],
+  ['Saved, sending now', createDeferredReply().holdReply],
   ['Saved, will send when online', replyAsProxy(503)],
   ['Your answers couldn’t be counted', replyWithApiError(409, 'study_ended')],
 ])('shows the outcome "%s"', async (title, fault) => {

@@ -9,7 +9,7 @@ const NOTHING_REPORT_COLUMNS = `smelled_something = false, description = NULL, c
   pleasantness = NULL, intensity = NULL, familiarity = NULL`;
 
 /** Opens the summary of the 40 seeded responses, after applying the SQL `assignments` to each. */
-async function openSummaryWith(assignments, renderOptions) {
+async function openSeededSummary(assignments, renderOptions) {
   const { device, participant } = await createActiveParticipant({ responseCount: 40 });
   await queryDatabase(`UPDATE responses SET ${assignments} WHERE participant_id = $1`, [
     participant.id,
@@ -26,7 +26,7 @@ function listAccessibleValues() {
 test.each([1, 2])(
   'labels every charted value for screen readers at font scale %d',
   async fontScale => {
-    await openSummaryWith('pleasantness = 0.75, intensity = 0.5', { fontScale });
+    await openSeededSummary('pleasantness = 0.75, intensity = 0.5', { fontScale });
 
     expect(listAccessibleValues()).toEqual([
       'Pleasantness: 75 out of 100',
@@ -42,7 +42,7 @@ test.each([1, 2])(
 );
 
 test('distinguishes a mean of 0 from an empty time of day', async () => {
-  await openSummaryWith('pleasantness = 0');
+  await openSeededSummary('pleasantness = 0');
 
   expect(listAccessibleValues()).toEqual(
     expect.arrayContaining(['Evening: 0 out of 100', 'Night: No smells'])
@@ -50,25 +50,25 @@ test('distinguishes a mean of 0 from an empty time of day', async () => {
 });
 
 test('shows a share of 100% for 40 "nothing" reports', async () => {
-  await openSummaryWith(NOTHING_REPORT_COLUMNS);
+  await openSeededSummary(NOTHING_REPORT_COLUMNS);
 
   expect(screen.getByText('100%')).toBeOnTheScreen();
 });
 
 test('charts only the places for 40 "nothing" reports', async () => {
-  await openSummaryWith(NOTHING_REPORT_COLUMNS);
+  await openSeededSummary(NOTHING_REPORT_COLUMNS);
 
   expect(listAccessibleValues()).toEqual(['At home: 40 times']);
 });
 
 test('explains an empty list of categories', async () => {
-  await openSummaryWith(`categories = '{}'`);
+  await openSeededSummary(`categories = '{}'`);
 
   expect(screen.getByText(/without choosing a kind/)).toBeOnTheScreen();
 });
 
 test('opens a loaded summary after an offline launch', async () => {
-  const services = await openSummaryWith('pleasantness = 0.25');
+  const services = await openSeededSummary('pleasantness = 0.25');
   services.device.controls.setState({ isAirplaneMode: true });
   await restartApp(services);
 
