@@ -15,8 +15,8 @@ export function createNetwork(apiUrl) {
     reachabilityLongTimeout: ONLINE_PROBE_INTERVAL_MS,
     reachabilityShortTimeout: OFFLINE_PROBE_INTERVAL_MS,
     useNativeReachability: false,
-    // On Android each system event still carries the system's own verdict, which is false wherever
-    // Google's probe is blocked, and NetInfo emits no correction while this result is unchanged.
+    // On Android each system event still carries the system's `isInternetReachable`, which is false
+    // wherever Google's probe is blocked. NetInfo emits no correction while this result is unchanged.
     async reachabilityTest(response) {
       const isReachable = response.status === HEALTHY_STATUS;
       isOnlineStore.setState(isReachable);

@@ -24,7 +24,7 @@ export function createPushChannel({ url, getAccessToken, WebSocket = globalThis.
   let timer = null;
   let failureCount = 0;
 
-  /** The channel waits for one thing at a time: a reply, the next heartbeat or the next retry. */
+  /** One timer is active at a time: the reply timeout, the next heartbeat or the next retry. */
   function replaceTimer(callback, delayMs) {
     clearTimeout(timer);
     timer = setTimeout(callback, delayMs);

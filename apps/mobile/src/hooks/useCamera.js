@@ -38,7 +38,7 @@ export function useCamera(onCapture) {
       // After a timeout or a step change the participant could not check the photo for people.
       if (cameraRef.current) await onCapture(sourceUri);
     } catch {
-      // The native errors have no stable codes, and the remedy is the same for all of them.
+      // The native errors have no stable codes, and all of them are handled alike.
       setHardwareStatus('failed');
     }
   }

@@ -7,7 +7,7 @@ export function createContactService({ stores, api, queryClient, notifications }
     queryClient.invalidateQueries({ queryKey: queryKeys.getMessagesKey(threadId) });
   }
 
-  /** A push message, a launch and the background task all find a reply here, so it is raised once. */
+  /** A push message, a launch and the background task all find a reply here, so it notifies once. */
   async function announceNewReply({ id, lastTeamMessageId }) {
     const { announcedMessageIds } = stores.contact.getState();
     if (announcedMessageIds.includes(lastTeamMessageId)) return;

@@ -44,7 +44,7 @@ export function createLifecycle(services) {
     await sync.waitUntilIdle();
   }
 
-  /** The system may call this in a process that has no React tree and never calls `startServices`. */
+  /** The system may call this in a process without a React tree or a call to `startServices`. */
   async function runBackgroundSync() {
     await restoreStateOnce();
     questionnaire.discardStaleDraft();

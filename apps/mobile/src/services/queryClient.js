@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
-/** Offline, a query or mutation fails instead of pausing, so that its screen can say why. */
+/** Offline, a query or mutation fails instead of pausing, so that its screen shows the error. */
 export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {

@@ -44,7 +44,7 @@ export function createQuestionnaireService({ device, stores, api, clock, notific
     const prompt = findPrompt(promptId);
     if (prompt?.state === 'answered' || prompt?.state === 'expired') return prompt.state;
     if (!prompt || !canAnswerPrompts({ stores })) return 'unavailable';
-    // A delivered notification shows that the prompt is due, whatever the clock says.
+    // A delivered notification shows that the prompt is due, regardless of the clock.
     if (prompt.state === 'scheduled' && !isNotificationTap) return 'unavailable';
     if (getDraft()?.promptId !== promptId) startDraft(prompt);
     return 'open';

@@ -59,7 +59,7 @@ export function createResponseSync({ device, stores, api, queryClient, onItemsSe
     await attempt.catch(ignoreOperationalError);
   }
 
-  /** Makes one attempt to send `item` from memory, and resolves to whether the API has judged it. */
+  /** Makes one attempt to send `item` from memory, and resolves to whether the item has settled. */
   async function sendUnsavedItem(item) {
     const isStillPending = ({ id, syncState }) => id === item.id && syncState === 'pending';
     await addQueueItem(stores, item, { isWriteOptional: true });

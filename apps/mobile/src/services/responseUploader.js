@@ -9,7 +9,7 @@ const ITEM_ERROR_CODES = [
   'unexpected_reply',
   'photo_not_found',
 ];
-// The held orientation is applied to the pixels, so the EXIF orientation is always "upright".
+// The device orientation is applied to the pixels, so the EXIF orientation is always "upright".
 const UPRIGHT_ORIENTATION = 1;
 
 /** `status` is set only if the reply came from the API, so a proxy's 4xx is never permanent. */

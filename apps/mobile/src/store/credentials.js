@@ -14,7 +14,7 @@ export function createCredentials({ secureStorage, createUuid }) {
     return deviceId;
   }
 
-  /** The token is stored with its owner, so a kill during sign-in cannot pair it with another id. */
+  /** The token is stored with its `participantId`, so a kill during sign-in cannot mismatch them. */
   async function getRefreshToken(participantId) {
     const stored = await tokenEntry.readValue();
     return stored?.participantId === participantId ? stored.refreshToken : null;
