@@ -7,7 +7,12 @@ import {
   encodeLocalHeader,
 } from './zipRecords.js';
 
-const DEFLATE_OPTIONS = { level: constants.Z_BEST_SPEED, chunkSize: 64 * 1024 };
+const DEFLATE_OPTIONS = {
+  level: constants.Z_BEST_SPEED,
+  chunkSize: 64 * 1024,
+  // Holds several chunks, so that the next ones are read while zlib's thread compresses one.
+  writableHighWaterMark: 512 * 1024,
+};
 const HEADERS_PER_BLOCK = 1000;
 
 function* generateStoredEntry(entry, buffer) {
