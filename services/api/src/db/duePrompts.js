@@ -45,3 +45,11 @@ export function selectDuePrompts(db, now) {
       }
     );
 }
+
+/** Like selectDuePrompts, with one row for each active day. A caller adds the aggregates. */
+export function selectActiveDays(db, now) {
+  return selectDuePrompts(db, now)
+    .clearSelect()
+    .groupBy('prompts.participantId', 'prompts.localDate')
+    .select('prompts.localDate', { studyDay: db.raw(STUDY_DAY_SQL) });
+}
