@@ -1,5 +1,7 @@
-export function insertPhoto(db, photo) {
-  return db('photos').insert(photo);
+export function insertPhoto(db, { photoKey, participantId, createdAt }) {
+  return db('photos')
+    .insert({ photoKey, participantId, createdAt })
+    .options({ name: 'insertPhoto' });
 }
 
 export function findPhoto(db, { photoKey, participantId }) {
@@ -18,5 +20,6 @@ export function countRecentUploads(db, { participantId, createdAfter }) {
     .where('createdAt', '>', createdAfter)
     .count({ uploadCount: '*' })
     .min({ firstCreatedAt: 'createdAt' })
+    .options({ name: 'countRecentUploads' })
     .first();
 }

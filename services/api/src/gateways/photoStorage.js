@@ -24,17 +24,27 @@ function convertMissingFileToNull(error) {
  * first two characters of a photo's key name its subdirectory, which gives 256 shards.
  */
 export function createPhotoStorage(photoDirectory) {
+  const durableShardDirectories = new Set();
+
   function getPhotoPath(photoKey) {
     return path.join(photoDirectory, photoKey.slice(0, SHARD_NAME_LENGTH), `${photoKey}.jpg`);
+  }
+
+  async function ensureShardDirectory(shardDirectory) {
+    const createdPath = await mkdir(shardDirectory, { recursive: true });
+    // Another process may have created the directory and been killed before it synced the parent.
+    if (!createdPath && durableShardDirectories.has(shardDirectory)) return;
+    await syncDirectory(photoDirectory);
+    durableShardDirectories.add(shardDirectory);
   }
 
   /** Resolves once the file and its directory entries would survive a power failure. */
   async function savePhoto(photoKey, jpeg) {
     const photoPath = getPhotoPath(photoKey);
     const shardDirectory = path.dirname(photoPath);
-    await mkdir(shardDirectory, { recursive: true });
+    await ensureShardDirectory(shardDirectory);
     await writeFile(photoPath, jpeg, { flush: true });
-    await Promise.all([syncDirectory(shardDirectory), syncDirectory(photoDirectory)]);
+    await syncDirectory(shardDirectory);
   }
 
   /** Resolves to the JPEG as a Buffer, or to null if the file does not exist. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MS_PER_DAY } from '@nosenote/domain';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
+import pLimit from 'p-limit';
 import { countRecentUploads, insertPhoto } from '../db/photos.js';
 import { HttpError, RateLimitError } from '../httpError.js';
 import {
@@ -11,6 +12,11 @@ import {
 import { reencodePhoto } from './photoEncoding.js';
 
 const MAX_UPLOADS_PER_DAY = 200;
+
+// sharp and file I/O share Node's 4 pool threads. Without a free thread, each write waits behind
+// every queued encoding, and the cores are idle while the uploads are then stored together.
+const MAX_CONCURRENT_ENCODINGS = 3;
+const limitEncoding = pLimit(MAX_CONCURRENT_ENCODINGS);
 
 async function assertUploadIsAllowed(db, participant, now) {
   requireConsent(participant);
@@ -37,9 +43,10 @@ export async function storePhoto({ db, clock, photoStorage }, participant, uploa
   const now = clock.getNow();
   await assertUploadIsAllowed(db, participant, now);
 
+  const jpeg = await limitEncoding(reencodePhoto, upload);
   const photoKey = randomUUID();
   // The file comes first, so a crash can leave a file without a row but never the reverse.
-  await photoStorage.savePhoto(photoKey, await reencodePhoto(upload));
+  await photoStorage.savePhoto(photoKey, jpeg);
   try {
     await insertPhotoIfAllowed(db, { photoKey, participantId: participant.id, createdAt: now });
   } catch (error) {
