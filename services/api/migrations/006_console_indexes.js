@@ -5,10 +5,14 @@ export async function up(knex) {
     CREATE INDEX participants_by_creation ON participants (created_at, id);
     CREATE INDEX participants_by_country ON participants (country_code, created_at, id);
     CREATE INDEX participants_by_status ON participants (status, created_at, id);
+    CREATE INDEX participants_active ON participants (country_code, created_at, id)
+      WHERE status = 'active';
     CREATE INDEX participants_payable ON participants (created_at, id)
       WHERE payment_choice = 'giftcard'
         AND payout_email IS NOT NULL
         AND (base_sent_at IS NULL OR bonus_sent_at IS NULL);
+    CREATE INDEX participants_without_email ON participants (created_at, id)
+      WHERE payment_choice = 'giftcard' AND payout_email IS NULL;
     CREATE INDEX photos_unreviewed ON photos (created_at, photo_key) WHERE reviewed_at IS NULL;
     CREATE INDEX photos_reviewed ON photos (created_at, photo_key) WHERE reviewed_at IS NOT NULL;
   `);
@@ -17,6 +21,7 @@ export async function up(knex) {
 export async function down(knex) {
   await knex.raw(`
     DROP INDEX participants_by_creation, participants_by_country, participants_by_status,
-      participants_payable, photos_unreviewed, photos_reviewed
+      participants_active, participants_payable, participants_without_email,
+      photos_unreviewed, photos_reviewed
   `);
 }

@@ -1,13 +1,20 @@
-import { deleteOnboardingParticipant } from '../db/participants.js';
-import { HttpError } from '../httpError.js';
+import { deleteOnboardingParticipant, findParticipant } from '../db/participants.js';
+import { HttpError, NotFoundError } from '../httpError.js';
 import { buildConsentStatement } from '../services/consent.js';
 import { recordDeviceReport } from '../services/deviceReports.js';
 import { applyParticipantUpdate } from '../services/participantUpdate.js';
 import { addPayout } from '../services/payout.js';
 import { refreshStatus } from '../services/studyEnd.js';
 
+async function loadParticipant({ server, participant: { id } }) {
+  const participant = await findParticipant(server.context.db, id);
+  if (!participant) throw new NotFoundError('Participant', id);
+  return participant;
+}
+
 export async function getParticipant(request) {
-  return addPayout(await refreshStatus(request.server.context, request.participant));
+  const participant = await loadParticipant(request);
+  return addPayout(await refreshStatus(request.server.context, participant));
 }
 
 export async function putParticipant(request) {
@@ -25,7 +32,8 @@ export async function deleteParticipant(request, reply) {
 }
 
 export async function getConsent(request) {
-  const { participant, query, server } = request;
+  const { query, server } = request;
+  const participant = await loadParticipant(request);
   return buildConsentStatement(server.context, participant, query.language ?? participant.language);
 }
 

@@ -2,6 +2,7 @@ import { MAX_CLOCK_OFFSET_MINUTES } from '@nosenote/domain';
 import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 import { subHours } from 'date-fns/subHours';
 import { fetchPage } from './paging.js';
+import { PAYOUT_COLUMNS } from './payouts.js';
 import { applyParticipantScope } from './scope.js';
 
 const INACTIVITY_ALERT_HOURS = 48;
@@ -15,11 +16,22 @@ const DELIVERY_PROBLEMS_SQL = `
       THEN 'clock_offset' END
   ], NULL)`;
 
+const LIST_COLUMNS = [
+  ...PAYOUT_COLUMNS,
+  'id',
+  'countryCode',
+  'language',
+  'status',
+  'createdAt',
+  'studyStartedAt',
+  'lastResponseAt',
+];
+
 function selectParticipantsInScope(db, scope) {
   return db('participants')
     .leftJoin('deviceReports', 'deviceReports.participantId', 'participants.id')
     .modify(applyParticipantScope, scope)
-    .select('participants.*', { deliveryProblems: db.raw(DELIVERY_PROBLEMS_SQL) });
+    .select({ deliveryProblems: db.raw(DELIVERY_PROBLEMS_SQL) });
 }
 
 /** Matches the start of an id as a range of the primary key. Punctuation and case are ignored. */
@@ -44,7 +56,7 @@ function filterByAlert(query, alert, now) {
 }
 
 export function fetchParticipantPage(db, scope, { search, status, alert, now, cursor, limit }) {
-  const query = selectParticipantsInScope(db, scope);
+  const query = selectParticipantsInScope(db, scope).select(LIST_COLUMNS);
   if (search) filterByIdPrefix(query, search);
   if (status) query.where({ status });
   if (alert) filterByAlert(query, alert, now);
@@ -53,5 +65,5 @@ export function fetchParticipantPage(db, scope, { search, status, alert, now, cu
 }
 
 export function findParticipantInScope(db, scope, id) {
-  return selectParticipantsInScope(db, scope).where('participants.id', id).first();
+  return selectParticipantsInScope(db, scope).where('participants.id', id).first('participants.*');
 }

@@ -1,3 +1,7 @@
+export function findParticipant(db, id) {
+  return db('participants').where({ id }).first();
+}
+
 export function findParticipantByPhoneHash(db, phoneHash) {
   return db('participants').where({ phoneHash }).first();
 }

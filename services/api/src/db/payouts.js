@@ -2,6 +2,18 @@ import { AWARD_THRESHOLDS } from '@nosenote/domain';
 import { fetchPage } from './paging.js';
 import { applyCountryScope } from './scope.js';
 
+/** The columns of `participants` from which buildPayout derives the payout. */
+export const PAYOUT_COLUMNS = [
+  'completedCount',
+  'paymentChoice',
+  'payoutEmail',
+  'currency',
+  'baseAmount',
+  'bonusAmount',
+  'baseSentAt',
+  'bonusSentAt',
+];
+
 const IS_BASE_UNSENT_SQL = `(base_sent_at IS NULL AND completed_count >= ${AWARD_THRESHOLDS.base})`;
 const IS_BONUS_UNSENT_SQL = `(bonus_sent_at IS NULL AND completed_count >= ${AWARD_THRESHOLDS.bonus})`;
 const OWED_AMOUNT_SQL = `
@@ -24,7 +36,7 @@ function selectOwedParticipants(db, scope) {
 export function fetchUnpaidParticipantPage(db, scope, { hasEmail, cursor, limit }) {
   const query = selectUnpaidParticipants(db, scope)
     .where('payoutEmail', hasEmail ? 'is not' : 'is', null)
-    .select('*');
+    .select('id', 'countryCode', 'language', 'deletionRequestedAt', ...PAYOUT_COLUMNS);
   return fetchPage(query, { sortColumns: ['createdAt', 'id'], direction: 'asc', cursor, limit });
 }
 

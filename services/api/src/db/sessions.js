@@ -7,10 +7,10 @@ export function findUnexpiredSession(db, { refreshTokenHash, now }) {
   return db('sessions').where({ refreshTokenHash }).where('expiresAt', '>', now).first();
 }
 
-/** Returns the participant's row with the session's `movedAt` added. */
+/** Runs for every signed-in call, so it selects only the columns that the guards need. */
 export async function findParticipantBySessionId(db, sessionId) {
   const sql = `
-    SELECT participants.*, sessions.moved_at
+    SELECT participants.id, language, consented_at, deletion_requested_at, sessions.moved_at
     FROM sessions JOIN participants ON participants.id = sessions.participant_id
     WHERE sessions.id = ?`;
   const [row] = await db.raw(sql, [sessionId]).options({ name: 'findParticipantBySessionId' });

@@ -3,8 +3,9 @@ import { DeviceMovedError, HttpError } from '../httpError.js';
 import { readSessionId } from '../services/tokens.js';
 
 /**
- * Sets `request.participant` (the table row) and `request.session` (`{ id, movedAt }`). A session
- * whose device was replaced passes only on routes with `config.allowsMovedDevice`.
+ * Sets `request.participant` (`{ id, language, consentedAt, deletionRequestedAt }`) and
+ * `request.session` (`{ id, movedAt }`). A session whose device was replaced passes only on routes
+ * with `config.allowsMovedDevice`.
  */
 export async function authenticateParticipant(request) {
   const { context } = request.server;
